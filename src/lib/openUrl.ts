@@ -1,0 +1,13 @@
+import * as Linking from 'expo-linking';
+import { t } from 'i18next';
+
+import { showErrorToast } from './toast';
+
+/** Opens `url` in the app that handles it, and shows a toast if no app does. */
+export async function openUrl(url: string): Promise<void> {
+  try {
+    await Linking.openURL(url);
+  } catch {
+    showErrorToast(t('common:linkFailed'));
+  }
+}
