@@ -1,0 +1,3 @@
+from fernfork.core.jobs import Task
+
+TASKS: list[Task] = []

@@ -1,0 +1,25 @@
+from uuid import UUID
+
+from fernfork.core.schemas import Schema
+from fernfork.media.models import PhotoPurpose
+
+
+class PhotoUrls(Schema):
+    """The URLs are paths on the API's origin."""
+
+    id: UUID
+    url: str
+    card_url: str
+    thumbnail_url: str
+    blurhash: str
+
+
+def build_photo_urls(photo_id: UUID, blurhash: str, purpose: PhotoPurpose) -> PhotoUrls:
+    prefix = f"/v1/evidence-photos/{photo_id}" if purpose is PhotoPurpose.EVIDENCE else f"/media/{photo_id}"
+    return PhotoUrls(
+        id=photo_id,
+        url=f"{prefix}/original.jpg",
+        card_url=f"{prefix}/card.webp",
+        thumbnail_url=f"{prefix}/thumbnail.webp",
+        blurhash=blurhash,
+    )
