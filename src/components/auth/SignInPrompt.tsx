@@ -1,0 +1,3 @@
+export function SignInPrompt(_props: { icon: string; title: string; message: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FavouriteButton(_props: { venue: unknown; variant: 'card' | 'bar' }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VenueLoyaltySection(_props: { venueId: string }) {
+  return null;
+}

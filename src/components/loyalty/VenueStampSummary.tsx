@@ -1,0 +1,3 @@
+export function VenueStampSummary(_props: { venueId: string; template: unknown }) {
+  return null;
+}

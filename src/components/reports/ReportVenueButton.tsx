@@ -1,0 +1,3 @@
+export function ReportVenueButton(_props: { venueId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VerificationStatusCard(_props: { venueId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useRequireSignIn(): (action: () => void) => void {
+  return (action) => action();
+}

@@ -1,0 +1,3 @@
+export function useFavouriteCount(): number {
+  return 0;
+}

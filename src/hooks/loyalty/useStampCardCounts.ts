@@ -1,0 +1,3 @@
+export function useStampCardCounts() {
+  return { cardCount: 0, rewardCount: 0 };
+}

@@ -1,0 +1,3 @@
+export function StampCardsScreen() {
+  return null;
+}
