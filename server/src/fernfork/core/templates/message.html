@@ -1,0 +1,10 @@
+{# A heading and one paragraph, with an optional button: action_label and action_url. #}
+{% extends "core/templates/base.html" %}
+{% block title %}{{ heading }}{% endblock %}
+{% block content %}
+  <h1>{{ heading }}</h1>
+  <p class="lead">{{ message }}</p>
+  {% if action_url is defined %}
+    <a class="button" href="{{ action_url }}">{{ action_label }}</a>
+  {% endif %}
+{% endblock %}
