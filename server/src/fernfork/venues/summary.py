@@ -43,19 +43,24 @@ class VenueSummary(Schema):
 
 def build_venue_summary(venue: Venue | Row[*tuple[Any, ...]], now: datetime) -> VenueSummary:
     """`venue` is the entity or a row of `SUMMARY_COLUMNS`."""
+    return VenueSummary(**collect_summary_fields(venue, now))
+
+
+def collect_summary_fields(venue: Venue | Row[*tuple[Any, ...]], now: datetime) -> dict[str, Any]:
+    """Return the fields of `VenueSummary`, for the constructor of a schema that extends it."""
     has_badge = is_verified(venue.verified_until, now)
     cover_photo = None
     if venue.cover_photo_id and venue.cover_blurhash:
         cover_photo = build_photo_urls(venue.cover_photo_id, venue.cover_blurhash, PhotoPurpose.VENUE)
-    return VenueSummary(
-        id=venue.id,
-        name=venue.name,
-        type=venue.type,
-        lat=venue.lat,
-        lng=venue.lng,
-        rating=venue.rating if has_badge else None,
-        verified_until=venue.verified_until if has_badge else None,
-        opening_status=compute_opening_status(venue.opening_boundaries, now),
-        cover_photo=cover_photo,
-        is_available=venue.is_available,
-    )
+    return {
+        "id": venue.id,
+        "name": venue.name,
+        "type": venue.type,
+        "lat": venue.lat,
+        "lng": venue.lng,
+        "rating": venue.rating if has_badge else None,
+        "verified_until": venue.verified_until if has_badge else None,
+        "opening_status": compute_opening_status(venue.opening_boundaries, now),
+        "cover_photo": cover_photo,
+        "is_available": venue.is_available,
+    }
