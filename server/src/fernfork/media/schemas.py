@@ -1,7 +1,8 @@
 from uuid import UUID
 
 from fernfork.core.schemas import Schema
-from fernfork.media.models import PhotoPurpose
+from fernfork.media.models import Photo, PhotoPurpose
+from fernfork.media.variants import PhotoVariant
 
 
 class PhotoUrls(Schema):
@@ -18,8 +19,12 @@ def build_photo_urls(photo_id: UUID, blurhash: str, purpose: PhotoPurpose) -> Ph
     prefix = f"/v1/evidence-photos/{photo_id}" if purpose is PhotoPurpose.EVIDENCE else f"/media/{photo_id}"
     return PhotoUrls(
         id=photo_id,
-        url=f"{prefix}/original.jpg",
-        card_url=f"{prefix}/card.webp",
-        thumbnail_url=f"{prefix}/thumbnail.webp",
+        url=f"{prefix}/{PhotoVariant.ORIGINAL}",
+        card_url=f"{prefix}/{PhotoVariant.CARD}",
+        thumbnail_url=f"{prefix}/{PhotoVariant.THUMBNAIL}",
         blurhash=blurhash,
     )
+
+
+def get_photo_urls(photo: Photo) -> PhotoUrls:
+    return build_photo_urls(photo.id, photo.blurhash, photo.purpose)

@@ -1,0 +1,39 @@
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from fastapi import UploadFile
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fernfork.core.errors import ApiError
+from fernfork.core.rate_limits import RateLimit, consume_rate_limit
+from fernfork.core.settings import Settings
+from fernfork.media.encoding import encode_photo
+from fernfork.media.errors import PhotoTooLargeError
+from fernfork.media.models import Photo, PhotoPurpose
+from fernfork.media.service import store_photo
+
+MAX_PHOTO_BYTES = 2 * 1024 * 1024
+UPLOAD_LIMIT = RateLimit(
+    "photo_upload", 200, timedelta(days=1), "You’ve reached the limit of 200 photos a day. Try again tomorrow."
+)
+
+# A 25-megapixel PNG takes 100 MB once decoded, so a process decodes few images at a time.
+ENCODING_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="photo_encoding")
+
+
+async def save_upload(
+    session: AsyncSession, settings: Settings, file: UploadFile, *, purpose: PhotoPurpose, user_id: UUID, now: datetime
+) -> Photo:
+    content = await file.read(MAX_PHOTO_BYTES + 1)
+    if len(content) > MAX_PHOTO_BYTES:
+        raise PhotoTooLargeError("That photo is too large. The limit is 2 MB.")
+    await consume_rate_limit(session, UPLOAD_LIMIT, user_id, now)
+    try:
+        encoded_photo = await asyncio.get_running_loop().run_in_executor(ENCODING_EXECUTOR, encode_photo, content)
+    except ApiError as error:
+        # A refused image also costs a decode, so it counts towards the limit.
+        error.with_commit()
+        raise
+    return await store_photo(session, settings, encoded_photo, purpose=purpose, uploader_id=user_id, now=now)
