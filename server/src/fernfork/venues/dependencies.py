@@ -10,6 +10,7 @@ from fernfork.core.dependencies import DatabaseSession
 from fernfork.core.errors import ForbiddenError
 from fernfork.venues.enums import MemberRole
 from fernfork.venues.errors import VenueNotFoundError
+from fernfork.venues.locks import lock_venue
 from fernfork.venues.models import Venue, VenueMember
 
 VenueId = Annotated[UUID, Path(alias="venueId")]
@@ -40,3 +41,19 @@ async def require_owner(access: MemberAccess) -> VenueAccess:
 
 
 OwnerAccess = Annotated[VenueAccess, Depends(require_owner)]
+
+
+async def require_locked_member(access: MemberAccess, user: CurrentUser, session: DatabaseSession) -> VenueAccess:
+    """Lock the venue, then check the membership again, since it can end while the request waits for the lock."""
+    await lock_venue(session, access.venue.id)
+    return await require_member(user, access.venue.id, session)
+
+
+LockedMemberAccess = Annotated[VenueAccess, Depends(require_locked_member)]
+
+
+async def require_locked_owner(access: LockedMemberAccess) -> VenueAccess:
+    return await require_owner(access)
+
+
+LockedOwnerAccess = Annotated[VenueAccess, Depends(require_locked_owner)]

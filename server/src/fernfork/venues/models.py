@@ -102,3 +102,16 @@ class VenueMember(Entity):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("app_user.id", ondelete="CASCADE"), index=True)
     role: Mapped[MemberRole]
     created_at: Mapped[datetime]
+
+
+class VenueInvite(Entity):
+    __tablename__ = "venue_invite"
+
+    venue_id: Mapped[UUID] = mapped_column(ForeignKey("venue.id", ondelete="CASCADE"), index=True)
+    # The cascade revokes a member's invites when the membership ends.
+    inviter_id: Mapped[UUID] = mapped_column(ForeignKey("venue_member.id", ondelete="CASCADE"), index=True)
+    code: Mapped[str] = mapped_column(unique=True)
+    role: Mapped[MemberRole]
+    created_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+    accepted_at: Mapped[datetime | None]
