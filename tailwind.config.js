@@ -8,7 +8,10 @@ const toRgbChannels = (hex) =>
 
 const createColorVariables = (colors) =>
   Object.fromEntries(
-    Object.entries(colors).map(([name, hex]) => [`--color-${toKebabCase(name)}`, toRgbChannels(hex)]),
+    Object.entries(colors).map(([name, hex]) => [
+      `--color-${toKebabCase(name)}`,
+      toRgbChannels(hex),
+    ]),
   );
 
 // Each colour class reads a CSS variable, so components need no `dark:` variant.

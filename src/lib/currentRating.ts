@@ -9,7 +9,10 @@ export interface RatedVenue {
  * Returns the rating, or null once `verifiedUntil` (inclusive, in London) has passed.
  * The server applies the same rule, but a cached response can outlive that date.
  */
-export function getCurrentRating({ rating, verifiedUntil }: RatedVenue, now = new Date()): number | null {
+export function getCurrentRating(
+  { rating, verifiedUntil }: RatedVenue,
+  now = new Date(),
+): number | null {
   const isVerified = verifiedUntil != null && formatIsoDate(now) <= verifiedUntil;
   return isVerified ? (rating ?? null) : null;
 }

@@ -21,12 +21,20 @@ export const formatDate = createDateFormatter({ day: 'numeric', month: 'long', y
 export const formatShortDate = createDateFormatter({ day: 'numeric', month: 'short' });
 
 /** "14:05" */
-export const formatTime = createDateFormatter({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
+export const formatTime = createDateFormatter({
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+});
 
 /** "Tue" */
 export const formatShortWeekday = createDateFormatter({ weekday: 'short' });
 
-const formatNumericDate = createDateFormatter({ day: '2-digit', month: '2-digit', year: 'numeric' });
+const formatNumericDate = createDateFormatter({
+  day: '2-digit',
+  month: '2-digit',
+  year: 'numeric',
+});
 
 /** "2027-06-15": the calendar date in London. */
 export function formatIsoDate(date: DateInput): string {

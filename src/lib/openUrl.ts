@@ -1,6 +1,6 @@
 import * as Linking from 'expo-linking';
-import { t } from 'i18next';
 
+import { i18n } from './i18n';
 import { showErrorToast } from './toast';
 
 /** Opens `url` in the app that handles it, and shows a toast if no app does. */
@@ -8,6 +8,6 @@ export async function openUrl(url: string): Promise<void> {
   try {
     await Linking.openURL(url);
   } catch {
-    showErrorToast(t('common:linkFailed'));
+    showErrorToast(i18n.t('common:linkFailed'));
   }
 }

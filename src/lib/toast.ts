@@ -1,7 +1,11 @@
 import { AccessibilityInfo, Platform } from 'react-native';
 import { toast } from 'sonner-native';
 
-function showToast(variant: 'success' | 'error' | 'info', message: string, description?: string): void {
+function showToast(
+  variant: 'success' | 'error' | 'info',
+  message: string,
+  description?: string,
+): void {
   // The message is the toast ID, so a repeated message updates the visible toast.
   toast[variant](message, { id: message, description });
   // The toast is a live region, which TalkBack announces and VoiceOver ignores.

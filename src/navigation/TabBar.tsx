@@ -20,7 +20,11 @@ export function TabBar({ state, descriptors, navigation, insets, onScanPress }: 
     const options = descriptors[route.key]?.options;
     const isSelected = state.index === index;
     const selectTab = () => {
-      const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+      const event = navigation.emit({
+        type: 'tabPress',
+        target: route.key,
+        canPreventDefault: true,
+      });
       if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
     };
     return (
@@ -43,7 +47,11 @@ export function TabBar({ state, descriptors, navigation, insets, onScanPress }: 
       className="absolute inset-x-0 bottom-0 px-3 pt-5"
       style={{ paddingBottom: Math.max(insets.bottom - spacing[2], spacing[2]) }}
     >
-      <View role="tablist" className="flex-row rounded-sheet bg-surface px-1" style={shadows.floating}>
+      <View
+        role="tablist"
+        className="flex-row rounded-sheet bg-surface px-1"
+        style={shadows.floating}
+      >
         {items.slice(0, middleIndex)}
         <View className="w-14" />
         {items.slice(middleIndex)}

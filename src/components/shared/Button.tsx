@@ -61,7 +61,11 @@ export function Button({
       {/* The label stays in the layout while loading, so the button keeps its size. */}
       <View className={clsx('max-w-full flex-row items-center gap-2', isLoading && 'opacity-0')}>
         {icon && <Icon name={icon} size={isLarge ? 20 : 18} color={color} />}
-        <Text variant={isLarge ? 'labelLarge' : 'label'} color={color} className="shrink text-center">
+        <Text
+          variant={isLarge ? 'labelLarge' : 'label'}
+          color={color}
+          className="shrink text-center"
+        >
           {label}
         </Text>
       </View>

@@ -19,7 +19,12 @@ interface ChoiceChipsProps<Value> {
   hint?: string;
 }
 
-export function ChoiceChips<Value>({ options, value, onChange, ...fieldProps }: ChoiceChipsProps<Value>) {
+export function ChoiceChips<Value>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: ChoiceChipsProps<Value>) {
   return (
     <Field {...fieldProps}>
       <View role="radiogroup" aria-label={fieldProps.label} className="flex-row flex-wrap gap-x-2">

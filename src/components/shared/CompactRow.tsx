@@ -7,8 +7,10 @@ import { Icon } from './Icon';
 import { Photo, type PhotoSource } from './Photo';
 import { Text } from './Text';
 
-interface CompactRowProps
-  extends Pick<PressableProps, 'aria-label' | 'accessibilityActions' | 'onAccessibilityAction' | 'testID'> {
+interface CompactRowProps extends Pick<
+  PressableProps,
+  'aria-label' | 'accessibilityActions' | 'onAccessibilityAction' | 'testID'
+> {
   photo: PhotoSource | null | undefined;
   title: string;
   subtitle?: string;
@@ -43,7 +45,12 @@ export function CompactRow({
           className={clsx('h-[88px] w-[88px] rounded-control', isDimmed && 'opacity-40')}
         />
         <View className="flex-1 items-start gap-1">
-          <Text variant="subheading" color={isDimmed ? 'textMuted' : 'text'} numberOfLines={2} className="self-stretch">
+          <Text
+            variant="subheading"
+            color={isDimmed ? 'textMuted' : 'text'}
+            numberOfLines={2}
+            className="self-stretch"
+          >
             {title}
           </Text>
           {subtitle ? (

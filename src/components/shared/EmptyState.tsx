@@ -24,7 +24,15 @@ interface EmptyStateProps {
   className?: string;
 }
 
-export function EmptyState({ icon, title, message, tone, action, secondaryAction, className }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  secondaryAction,
+  className,
+}: EmptyStateProps) {
   return (
     <View className={clsx('grow items-center justify-center px-6 py-6', className)}>
       <IconTile icon={icon} tone={tone} size="large" />

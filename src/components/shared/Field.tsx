@@ -24,7 +24,10 @@ export function Field({ label, error, hint, counter, className, children }: Fiel
             {label}
           </Text>
           {counter && (
-            <Text variant="caption" color={counter.count > counter.maxCount ? 'error' : 'textMuted'}>
+            <Text
+              variant="caption"
+              color={counter.count > counter.maxCount ? 'error' : 'textMuted'}
+            >
               {`${counter.count}/${counter.maxCount}`}
             </Text>
           )}

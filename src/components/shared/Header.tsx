@@ -26,11 +26,21 @@ export function Header({ title, subtitle, variant = 'detail', actions, onBack }:
       <View className="min-h-16 flex-row items-center gap-3 px-4 py-2">
         {variant !== 'tab' && <BackButton onPress={onBack} />}
         <View className="flex-1">
-          <Text role="heading" variant={TITLE_VARIANTS[variant]} numberOfLines={2} className={alignmentClassName}>
+          <Text
+            role="heading"
+            variant={TITLE_VARIANTS[variant]}
+            numberOfLines={2}
+            className={alignmentClassName}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="textMuted" numberOfLines={1} className={alignmentClassName}>
+            <Text
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              className={alignmentClassName}
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -14,8 +14,10 @@ const VARIANTS = {
   plain: { className: 'bg-transparent', color: 'textMuted' },
 } satisfies Record<string, { className: string; color: ColorName }>;
 
-interface IconButtonProps
-  extends Pick<PressableProps, 'role' | 'aria-selected' | 'aria-checked' | 'testID'> {
+interface IconButtonProps extends Pick<
+  PressableProps,
+  'role' | 'aria-selected' | 'aria-checked' | 'testID'
+> {
   icon: IconName;
   label: string;
   onPress: () => void;

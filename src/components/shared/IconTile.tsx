@@ -20,7 +20,9 @@ interface IconTileProps {
 export function IconTile({ icon, tone = 'primary', size = 'medium' }: IconTileProps) {
   const { containerClassName, onContainerColor } = toneStyles[tone];
   return (
-    <View className={clsx('items-center justify-center', SIZES[size].className, containerClassName)}>
+    <View
+      className={clsx('items-center justify-center', SIZES[size].className, containerClassName)}
+    >
       <Icon name={icon} size={SIZES[size].iconSize} color={onContainerColor} />
     </View>
   );

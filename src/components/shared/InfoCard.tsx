@@ -20,7 +20,16 @@ interface InfoCardProps {
   children?: ReactNode;
 }
 
-export function InfoCard({ icon, tone, title, overline, subtitle, trailing, className, children }: InfoCardProps) {
+export function InfoCard({
+  icon,
+  tone,
+  title,
+  overline,
+  subtitle,
+  trailing,
+  className,
+  children,
+}: InfoCardProps) {
   return (
     <Card className={clsx('gap-4', className)}>
       <View className="flex-row items-center gap-3">

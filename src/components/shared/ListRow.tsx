@@ -50,7 +50,11 @@ export function ListRow({
       ) : null}
       {trailing ??
         (onPress && (
-          <Icon name={role === 'link' ? 'open-outline' : 'chevron-forward'} size={18} color="textMuted" />
+          <Icon
+            name={role === 'link' ? 'open-outline' : 'chevron-forward'}
+            size={18}
+            color="textMuted"
+          />
         ))}
     </View>
   );

@@ -23,7 +23,14 @@ interface NoticeProps {
   children?: ReactNode;
 }
 
-export function Notice({ message, title, tone = 'accent', icon, className, children }: NoticeProps) {
+export function Notice({
+  message,
+  title,
+  tone = 'accent',
+  icon,
+  className,
+  children,
+}: NoticeProps) {
   const { containerClassName, onContainerColor } = toneStyles[tone];
   return (
     <View

@@ -1,6 +1,10 @@
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
-import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
+import {
+  Carousel,
+  type CarouselPanGesture,
+  type CarouselRef,
+} from 'react-native-reanimated-carousel';
 
 import type { PhotoSource } from './Photo';
 
@@ -19,7 +23,15 @@ function configurePanGesture(gesture: CarouselPanGesture): void {
   gesture.activeOffsetX([-10, 10]);
 }
 
-export function PhotoCarousel({ photos, width, height, initialIndex, onIndexChange, renderPhoto, ref }: PhotoCarouselProps) {
+export function PhotoCarousel({
+  photos,
+  width,
+  height,
+  initialIndex,
+  onIndexChange,
+  renderPhoto,
+  ref,
+}: PhotoCarouselProps) {
   return (
     <Carousel
       ref={ref}
@@ -32,7 +44,9 @@ export function PhotoCarousel({ photos, width, height, initialIndex, onIndexChan
       style={{ width, height }}
       onConfigurePanGesture={configurePanGesture}
       onSnapToItem={onIndexChange}
-      renderItem={({ item, index }) => <View style={{ width, height }}>{renderPhoto(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <View style={{ width, height }}>{renderPhoto(item, index)}</View>
+      )}
     />
   );
 }

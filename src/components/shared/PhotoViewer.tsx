@@ -22,10 +22,17 @@ interface PhotoViewerProps {
 }
 
 export function PhotoViewer({ initialIndex, ...viewerProps }: PhotoViewerProps) {
-  return initialIndex === null ? null : <PhotoViewerModal initialIndex={initialIndex} {...viewerProps} />;
+  return initialIndex === null ? null : (
+    <PhotoViewerModal initialIndex={initialIndex} {...viewerProps} />
+  );
 }
 
-function PhotoViewerModal({ photos, initialIndex, onClose, isPrivate }: PhotoViewerProps & { initialIndex: number }) {
+function PhotoViewerModal({
+  photos,
+  initialIndex,
+  onClose,
+  isPrivate,
+}: PhotoViewerProps & { initialIndex: number }) {
   const { t } = useTranslation('common');
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -33,7 +40,13 @@ function PhotoViewerModal({ photos, initialIndex, onClose, isPrivate }: PhotoVie
   const [index, setIndex] = useState(initialIndex);
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={t('photos.viewer')} onRequestClose={onClose}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={t('photos.viewer')}
+      onRequestClose={onClose}
+    >
       <StatusBar style="light" />
       {/* An Android modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={{ flex: 1 }}>
@@ -57,7 +70,12 @@ function PhotoViewerModal({ photos, initialIndex, onClose, isPrivate }: PhotoVie
             )}
           />
           <View className="absolute left-4" style={{ top: insets.top + spacing[3] }}>
-            <IconButton icon="close" variant="surface" label={t('actions.close')} onPress={onClose} />
+            <IconButton
+              icon="close"
+              variant="surface"
+              label={t('actions.close')}
+              onPress={onClose}
+            />
           </View>
           {photos.length > 1 && (
             <View

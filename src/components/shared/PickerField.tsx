@@ -16,7 +16,13 @@ interface PickerFieldProps {
 }
 
 /** A button styled as a field, which opens a picker. */
-export function PickerField({ value, placeholder = '', icon = 'chevron-down', onPress, ...fieldProps }: PickerFieldProps) {
+export function PickerField({
+  value,
+  placeholder = '',
+  icon = 'chevron-down',
+  onPress,
+  ...fieldProps
+}: PickerFieldProps) {
   const text = value || placeholder;
   return (
     <Field {...fieldProps}>

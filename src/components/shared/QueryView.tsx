@@ -15,12 +15,19 @@ interface QueryViewProps<Data> {
 }
 
 /** Renders the state of a query. Cached data takes precedence over the offline and error views. */
-export function QueryView<Data>({ query, skeleton, isEmpty, empty, children }: QueryViewProps<Data>) {
+export function QueryView<Data>({
+  query,
+  skeleton,
+  isEmpty,
+  empty,
+  children,
+}: QueryViewProps<Data>) {
   const isOnline = useIsOnline();
   const retryQuery = () => void query.refetch();
 
   if (query.data !== undefined) return isEmpty?.(query.data) ? empty : children(query.data);
   if (!isOnline) return <OfflineState onRetry={retryQuery} />;
-  if (query.error && !query.isFetching) return <ErrorState error={query.error} onRetry={retryQuery} />;
+  if (query.error && !query.isFetching)
+    return <ErrorState error={query.error} onRetry={retryQuery} />;
   return skeleton ?? <SkeletonList />;
 }

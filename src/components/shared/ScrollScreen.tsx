@@ -11,7 +11,12 @@ interface ScrollScreenProps extends ScreenProps {
   hasTabBar?: boolean;
 }
 
-export function ScrollScreen({ onRefresh, hasTabBar, children, ...screenProps }: ScrollScreenProps) {
+export function ScrollScreen({
+  onRefresh,
+  hasTabBar,
+  children,
+  ...screenProps
+}: ScrollScreenProps) {
   const refreshControl = useRefreshControl(onRefresh);
   const bottomPadding = useBottomPadding({ hasTabBar });
 

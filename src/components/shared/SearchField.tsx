@@ -22,7 +22,9 @@ export function SearchField({ label, className, ...inputProps }: SearchFieldProp
   const colors = useThemeColors();
 
   return (
-    <View className={clsx('flex-row items-center rounded-control bg-surface-muted pl-3', className)}>
+    <View
+      className={clsx('flex-row items-center rounded-control bg-surface-muted pl-3', className)}
+    >
       <Icon name="search" size={18} color="textMuted" />
       <TextInput
         role="searchbox"

@@ -43,7 +43,12 @@ interface SkeletonListProps {
 export function SkeletonList({ variant = 'row', count = 3, className }: SkeletonListProps) {
   const { t } = useTranslation('common');
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} className={clsx('gap-3', className)}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      className={clsx('gap-3', className)}
+    >
       {Array.from({ length: count }, (_, index) => (
         <Fragment key={index}>{ITEMS[variant]}</Fragment>
       ))}

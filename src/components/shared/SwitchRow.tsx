@@ -38,7 +38,10 @@ export function SwitchRow({
       accessibilityHint={description}
       disabled={disabled}
       onPress={() => onValueChange(!value)}
-      className={clsx('min-h-11 flex-row items-center gap-3 py-1 active:opacity-70', disabled && 'opacity-50')}
+      className={clsx(
+        'min-h-11 flex-row items-center gap-3 py-1 active:opacity-70',
+        disabled && 'opacity-50',
+      )}
     >
       <View className="flex-1">
         <Text variant="label">{label}</Text>
@@ -48,7 +51,9 @@ export function SwitchRow({
           </Text>
         ) : null}
       </View>
-      <View className={clsx('w-[52px] rounded-full p-1', value ? 'bg-primary' : 'bg-border-strong')}>
+      <View
+        className={clsx('w-[52px] rounded-full p-1', value ? 'bg-primary' : 'bg-border-strong')}
+      >
         <Animated.View style={thumbStyle}>
           <View className="h-6 w-6 rounded-full bg-surface" />
         </Animated.View>

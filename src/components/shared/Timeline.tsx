@@ -30,14 +30,25 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }) {
             key={title}
             accessible
             role="listitem"
-            aria-label={[title, t(`timelineStates.${state}`), description].filter(Boolean).join(', ')}
+            aria-label={[title, t(`timelineStates.${state}`), description]
+              .filter(Boolean)
+              .join(', ')}
             className="flex-row gap-3"
           >
             <View className="items-center">
-              <View className={clsx('h-6 w-6 items-center justify-center rounded-full', marker.className)}>
+              <View
+                className={clsx(
+                  'h-6 w-6 items-center justify-center rounded-full',
+                  marker.className,
+                )}
+              >
                 <Icon name={marker.icon} size={14} color={marker.color} />
               </View>
-              {!isLast && <View className={clsx('w-0.5 flex-1', state === 'done' ? 'bg-primary' : 'bg-border')} />}
+              {!isLast && (
+                <View
+                  className={clsx('w-0.5 flex-1', state === 'done' ? 'bg-primary' : 'bg-border')}
+                />
+              )}
             </View>
             <View className={clsx('flex-1 pt-0.5', !isLast && 'pb-5')}>
               <Text variant="label" color={state === 'upcoming' ? 'textMuted' : 'text'}>
