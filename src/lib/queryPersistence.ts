@@ -7,6 +7,7 @@ import Constants from 'expo-constants';
 /** How many queries of each group are stored. Earlier groups take the space first. */
 const MAX_QUERY_COUNTS = { user: 50, discover: 5, venueDetail: 40 };
 const MAX_PAGE_COUNT = 3;
+export const PERSIST_INTERVAL_MS = 250;
 // Android cannot read back an AsyncStorage value of more than 2 MB.
 export const MAX_CACHE_LENGTH = 1_500_000;
 
@@ -77,7 +78,7 @@ export function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryCl
     persister: createAsyncStoragePersister({
       storage: AsyncStorage,
       key: 'fernfork.queryCache',
-      throttleTime: 250,
+      throttleTime: PERSIST_INTERVAL_MS,
       serialize: serializeClient,
     }),
     maxAge: Infinity,

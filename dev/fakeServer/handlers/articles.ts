@@ -1,0 +1,3 @@
+import type { HandlerContext } from '../router';
+
+export function registerArticlesHandlers(_context: HandlerContext) {}

@@ -1,0 +1,3 @@
+import type { HandlerContext } from '../router';
+
+export function registerMenusHandlers(_context: HandlerContext) {}

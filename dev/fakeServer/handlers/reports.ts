@@ -1,0 +1,3 @@
+import type { HandlerContext } from '../router';
+
+export function registerReportsHandlers(_context: HandlerContext) {}
