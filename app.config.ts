@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
 
 /** The values that `index.ts` reads from `extra` at run time. */
 export type BuildSettings = {
@@ -23,15 +24,8 @@ const CAMERA_PURPOSE = 'Fernfork uses the camera to scan stamp and reward codes,
 const LOCATION_PURPOSE = 'Fernfork uses your location to show sustainable places to eat near you.';
 const PHOTOS_PURPOSE = 'Fernfork uses the photos that you choose for your profile or your venue.';
 
-function getApiBaseUrl(): string {
-  if (!API_BASE_URL || !URL.canParse(API_BASE_URL) || !API_BASE_URL.startsWith('http')) {
-    throw new Error(`API_BASE_URL must be the server's address, such as https://api.example.org, got "${API_BASE_URL ?? ''}"`);
-  }
-  return API_BASE_URL.replace(/\/+$/, '');
-}
-
 const buildSettings: BuildSettings = {
-  apiBaseUrl: getApiBaseUrl(),
+  apiBaseUrl: (API_BASE_URL ?? '').replace(/\/+$/, ''),
   googleMapsPlatforms: [
     ...(GOOGLE_MAPS_ANDROID_API_KEY ? ['android'] : []),
     ...(GOOGLE_MAPS_IOS_API_KEY ? ['ios'] : []),
@@ -121,4 +115,12 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+function checkApiBaseUrl<ModConfig>(modConfig: ModConfig): ModConfig {
+  if (!/^https?:\/\/\S+$/.test(buildSettings.apiBaseUrl)) {
+    throw new Error(`API_BASE_URL must be a URL such as https://api.example.org, got "${buildSettings.apiBaseUrl}"`);
+  }
+  return modConfig;
+}
+
+// Development tools read this file too, so the check runs only when a native project is generated.
+export default withInfoPlist(withAndroidManifest(config, checkApiBaseUrl), checkApiBaseUrl);

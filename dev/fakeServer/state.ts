@@ -54,7 +54,7 @@ export class FakeState {
       ...SW1A_1AA,
       rating: null,
       verifiedUntil: null,
-      openingStatus: OPENING,
+      openingStatus: { state: 'not_listed', changesAt: null, changeTime: null, changeDay: null },
       coverPhoto: null,
       isAvailable: true,
       ownerId: null,
@@ -67,7 +67,7 @@ export class FakeState {
   getVenue(venueId: string): FakeVenue {
     const venue = this.venues.get(venueId);
     if (!venue) {
-      throw new Refusal(404, { code: 'not_found', message: 'We couldn’t find that venue.' });
+      throw new Refusal(404, { code: 'venue_not_found', message: 'We couldn’t find that venue.' });
     }
     return venue;
   }
