@@ -5,12 +5,14 @@ from fastapi import APIRouter, Query
 from fernfork.auth.dependencies import OptionalUser
 from fernfork.core.dependencies import AppRuntime, DatabaseSession, Now
 from fernfork.core.schemas import Page
+from fernfork.discovery import public_page
 from fernfork.discovery.detail import build_venue_detail, get_visible_venue
 from fernfork.discovery.schemas import NearbyVenue, VenueDetail, VenueSearch
 from fernfork.discovery.search import search_venues
 from fernfork.venues.dependencies import VenueId
 
 router = APIRouter(tags=["discovery"])
+router.include_router(public_page.router)
 
 
 @router.get("/v1/venues")
