@@ -57,8 +57,11 @@ def normalize_phone(text: str) -> str:
 
 
 def format_phone(phone: str | None) -> str | None:
-    """Return a stored number as it is dialled from the UK."""
-    return phone and phonenumbers.format_out_of_country_calling_number(phonenumbers.parse(phone), PHONE_REGION)
+    """Return a stored number for display: in national format for the UK, and with its country code otherwise."""
+    if phone is None:
+        return None
+    number_format = PhoneNumberFormat.NATIONAL if phone.startswith("+44") else PhoneNumberFormat.INTERNATIONAL
+    return phonenumbers.format_number(phonenumbers.parse(phone, PHONE_REGION), number_format)
 
 
 def normalize_website(text: str) -> str:
