@@ -21,7 +21,14 @@ async def test_draft_may_have_no_body(reviewer_client):
 
 @pytest.mark.parametrize(
     ("field", "value"),
-    [("title", " "), ("title", "a" * 121), ("summary", "a" * 201), ("body", "\n"), ("body", "a" * 20_001), ("body", "\0")],
+    [
+        ("title", " "),
+        ("title", "a" * 121),
+        ("summary", "a" * 201),
+        ("body", "\n"),
+        ("body", "a" * 20_001),
+        ("body", "\0"),
+    ],
     ids=["blank title", "long title", "long summary", "blank body", "long body", "NUL"],
 )
 async def test_invalid_field_is_refused_by_name(reviewer_client, field, value):

@@ -14,8 +14,8 @@ from fernfork.media.models import Photo, PhotoPurpose
 from fernfork.media.schemas import PhotoUrls, get_photo_urls
 from fernfork.media.storage import get_private_directory, get_public_directory
 from fernfork.media.variants import PhotoVariant
-from fernfork.photos.evidence_access import can_read_evidence
 from fernfork.photos.service import save_upload
+from fernfork.verification.evidence import can_read_evidence_photo
 
 router = APIRouter(tags=["photos"])
 
@@ -53,7 +53,7 @@ async def get_evidence_photo(
 ) -> FileResponse:
     """A caller without access gets 404, which does not reveal whether the photo exists."""
     photo = await session.get(Photo, photo_id)
-    if photo is None or not await can_read_evidence(session, user, photo):
+    if photo is None or not await can_read_evidence_photo(session, user, photo):
         raise PhotoNotFoundError
     photo_directory = get_private_directory(runtime.settings.media_directory, photo_id)
     return await build_file_response(photo_directory, variant, PRIVATE_CACHE_CONTROL)
