@@ -1,3 +1,5 @@
+import { useFavourites } from './useFavourites';
+
 export function useFavouriteCount(): number {
-  return 0;
+  return useFavourites().data?.length ?? 0;
 }
