@@ -20,7 +20,8 @@ const {
 const appId = APP_ID || 'uk.fernfork.app';
 const buildNumber = BUILD_NUMBER || '1';
 
-const CAMERA_PURPOSE = 'Fernfork uses the camera to scan stamp and reward codes, and to take photos that you add.';
+const CAMERA_PURPOSE =
+  'Fernfork uses the camera to scan stamp and reward codes, and to take photos that you add.';
 const LOCATION_PURPOSE = 'Fernfork uses your location to show sustainable places to eat near you.';
 const PHOTOS_PURPOSE = 'Fernfork uses the photos that you choose for your profile or your venue.';
 
@@ -80,10 +81,17 @@ const config: ExpoConfig = {
       'expo-build-properties',
       { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
     ],
-    ['expo-camera', { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false },
+    ],
     [
       'expo-image-picker',
-      { cameraPermission: CAMERA_PURPOSE, photosPermission: PHOTOS_PURPOSE, microphonePermission: false },
+      {
+        cameraPermission: CAMERA_PURPOSE,
+        photosPermission: PHOTOS_PURPOSE,
+        microphonePermission: false,
+      },
     ],
     [
       'expo-location',
@@ -117,7 +125,9 @@ const config: ExpoConfig = {
 
 function checkApiBaseUrl<ModConfig>(modConfig: ModConfig): ModConfig {
   if (!/^https?:\/\/\S+$/.test(buildSettings.apiBaseUrl)) {
-    throw new Error(`API_BASE_URL must be a URL such as https://api.example.org, got "${buildSettings.apiBaseUrl}"`);
+    throw new Error(
+      `API_BASE_URL must be a URL such as https://api.example.org, got "${buildSettings.apiBaseUrl}"`,
+    );
   }
   return modConfig;
 }

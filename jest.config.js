@@ -21,7 +21,10 @@ function createProject(platform, testMatch) {
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch,
     resolver: 'react-native-worklets/jest/resolver',
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/dev/testing/mockNativeModules.ts'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/dev/testing/mockNativeModules.ts',
+    ],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpTests.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     moduleNameMapper: {

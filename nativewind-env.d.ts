@@ -1,2 +1,1 @@
 /// <reference types="nativewind/types" />
-/// <reference types="expo/types" />

@@ -19,8 +19,13 @@ const expoCommand = {
   raw: true,
 };
 
-const commands = process.argv.includes('--server-only') ? serverCommands : [...serverCommands, expoCommand];
+const commands = process.argv.includes('--server-only')
+  ? serverCommands
+  : [...serverCommands, expoCommand];
 
-concurrently(commands, { killOthersOn: ['success', 'failure'], successCondition: 'first' }).result.catch(() => {
+concurrently(commands, {
+  killOthersOn: ['success', 'failure'],
+  successCondition: 'first',
+}).result.catch(() => {
   process.exitCode = 1;
 });

@@ -35,7 +35,11 @@ export function App({ services }: AppProps) {
           <CrashBoundary>
             <KeyboardProvider>
               <ApiProvider>
-                <NavigationContainer linking={linking} theme={navigationTheme} onReady={() => SplashScreen.hide()}>
+                <NavigationContainer
+                  linking={linking}
+                  theme={navigationTheme}
+                  onReady={() => SplashScreen.hide()}
+                >
                   <BottomSheetModalProvider>
                     <RootNavigator />
                   </BottomSheetModalProvider>

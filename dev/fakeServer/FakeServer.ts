@@ -52,7 +52,9 @@ export class FakeServer {
   isReachable = true;
 
   private readonly requests: ReceivedRequest[] = [];
-  private readonly httpServer = createServer((request, response) => void this.handleRequest(request, response));
+  private readonly httpServer = createServer(
+    (request, response) => void this.handleRequest(request, response),
+  );
 
   get url(): string {
     return `http://127.0.0.1:${(this.httpServer.address() as AddressInfo).port}`;
@@ -69,7 +71,9 @@ export class FakeServer {
 
   /** Returns the handled requests whose path starts with `pathPrefix`. */
   getRequests(method: Method, pathPrefix: string): ReceivedRequest[] {
-    return this.requests.filter((request) => request.method === method && request.pathname.startsWith(pathPrefix));
+    return this.requests.filter(
+      (request) => request.method === method && request.pathname.startsWith(pathPrefix),
+    );
   }
 
   /** Refuses each request to `url`, such as `/v1/venues/{venueId}`, until the result is called. */
@@ -85,7 +89,9 @@ export class FakeServer {
       return;
     }
     const sendJson = (status: number, body: unknown) =>
-      response.writeHead(status, { 'Content-Type': 'application/json', Connection: 'close' }).end(JSON.stringify(body));
+      response
+        .writeHead(status, { 'Content-Type': 'application/json', Connection: 'close' })
+        .end(JSON.stringify(body));
     try {
       const body = await this.runHandler(request);
       sendJson(body === undefined ? 204 : 200, body);
@@ -99,15 +105,23 @@ export class FakeServer {
     const { method = 'GET', headers } = request;
     const { pathname, searchParams: query } = new URL(request.url ?? '/', 'http://localhost');
     const bodyText = await text(request);
-    const body = bodyText && headers['content-type']?.includes('json') ? JSON.parse(bodyText) : bodyText;
+    const body =
+      bodyText && headers['content-type']?.includes('json') ? JSON.parse(bodyText) : bodyText;
     this.requests.push({ method, pathname, query, body });
 
     const { handler, path } = this.router.findRoute(method, pathname);
-    return handler({ path, query, body, requireUser: () => this.authenticateUser(headers.authorization) });
+    return handler({
+      path,
+      query,
+      body,
+      requireUser: () => this.authenticateUser(headers.authorization),
+    });
   }
 
   private authenticateUser(authorization: string | undefined): FakeUser {
-    const user = [...this.state.users.values()].find(({ accessToken }) => authorization === `Bearer ${accessToken}`);
+    const user = [...this.state.users.values()].find(
+      ({ accessToken }) => authorization === `Bearer ${accessToken}`,
+    );
     if (!user) throw new Refusal(401, { code: 'unauthenticated', message: 'Sign in to continue.' });
     return user;
   }

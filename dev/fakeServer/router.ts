@@ -20,7 +20,9 @@ export interface FakeRequest<Data extends Operation> {
 }
 
 /** Returns the JSON body. Returning nothing answers 204. */
-export type Handler<Data extends Operation, Body> = (request: FakeRequest<Data>) => Body | Promise<Body>;
+export type Handler<Data extends Operation, Body> = (
+  request: FakeRequest<Data>,
+) => Body | Promise<Body>;
 
 interface Route {
   method: Method;
@@ -43,12 +45,18 @@ export class FakeRouter {
     return () => void this.routes.splice(this.routes.indexOf(route), 1);
   }
 
-  findRoute(method: string, pathname: string): { handler: Route['handler']; path: Record<string, string> } {
+  findRoute(
+    method: string,
+    pathname: string,
+  ): { handler: Route['handler']; path: Record<string, string> } {
     for (const route of this.routes) {
       const match = route.method === method && route.pattern.exec(pathname);
       if (match) return { handler: route.handler, path: { ...match.groups } };
     }
-    throw new Refusal(404, { code: 'not_found', message: `No fake route for ${method} ${pathname}` });
+    throw new Refusal(404, {
+      code: 'not_found',
+      message: `No fake route for ${method} ${pathname}`,
+    });
   }
 }
 

@@ -4,7 +4,12 @@ const os = require('node:os');
 const path = require('node:path');
 
 const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
-const BASE_ENVIRONMENT = { ...process.env, CI: '1', EXPO_NO_DOTENV: '1', API_BASE_URL: 'https://api.example.org' };
+const BASE_ENVIRONMENT = {
+  ...process.env,
+  CI: '1',
+  EXPO_NO_DOTENV: '1',
+  API_BASE_URL: 'https://api.example.org',
+};
 
 function createTemporaryDirectory() {
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'fernfork-native-'));
@@ -13,7 +18,11 @@ function createTemporaryDirectory() {
 }
 
 function runExpo(args, cwd, environment) {
-  execFileSync('npx', ['expo', ...args], { cwd, env: { ...BASE_ENVIRONMENT, ...environment }, stdio: 'pipe' });
+  execFileSync('npx', ['expo', ...args], {
+    cwd,
+    env: { ...BASE_ENVIRONMENT, ...environment },
+    stdio: 'pipe',
+  });
 }
 
 /** Exports both production bundles with source maps. Returns the output directory. */
@@ -27,9 +36,14 @@ function exportBundles() {
 function generateNativeProjects(environment) {
   const projectDirectory = createTemporaryDirectory();
   for (const name of ['app.config.ts', 'assets', 'package.json']) {
-    fs.cpSync(path.join(REPOSITORY_ROOT, name), path.join(projectDirectory, name), { recursive: true });
+    fs.cpSync(path.join(REPOSITORY_ROOT, name), path.join(projectDirectory, name), {
+      recursive: true,
+    });
   }
-  fs.symlinkSync(path.join(REPOSITORY_ROOT, 'node_modules'), path.join(projectDirectory, 'node_modules'));
+  fs.symlinkSync(
+    path.join(REPOSITORY_ROOT, 'node_modules'),
+    path.join(projectDirectory, 'node_modules'),
+  );
   runExpo(['prebuild', '--no-install'], projectDirectory, environment);
   return projectDirectory;
 }

@@ -19,4 +19,8 @@ async function getPermission(): Promise<PermissionState> {
   return (localStorage.getItem(CAMERA_PERMISSION_KEY) as PermissionState | null) ?? 'granted';
 }
 
-export const browserCamera: CameraService = { getPermission, requestPermission: getPermission, QrScannerView };
+export const browserCamera: CameraService = {
+  getPermission,
+  requestPermission: getPermission,
+  QrScannerView,
+};

@@ -38,7 +38,9 @@ const sharing: SharingService = {
 
   async shareJsonFile(fileName, content) {
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([JSON.stringify(content, null, 2)], { type: 'application/json' }));
+    link.href = URL.createObjectURL(
+      new Blob([JSON.stringify(content, null, 2)], { type: 'application/json' }),
+    );
     link.download = fileName;
     link.click();
   },

@@ -1,6 +1,11 @@
 import { TextInput, View } from 'react-native';
 
-import type { PermissionState, QrScannerViewProps, Services, TimePickerProps } from '@/services/types';
+import type {
+  PermissionState,
+  QrScannerViewProps,
+  Services,
+  TimePickerProps,
+} from '@/services/types';
 
 import { SW1A_1AA } from '../fakeServer/state';
 import { FakeMapView } from '../services/FakeMapView';

@@ -62,7 +62,9 @@ export async function renderApp(
   const urlListeners = new Set<(event: { url: string }) => void>();
   jest.spyOn(Linking, 'addEventListener').mockImplementation((_type, listener) => {
     urlListeners.add(listener);
-    return { remove: () => void urlListeners.delete(listener) } as ReturnType<typeof Linking.addEventListener>;
+    return { remove: () => void urlListeners.delete(listener) } as ReturnType<
+      typeof Linking.addEventListener
+    >;
   });
 
   useSessionStore.setState({ userId: user?.id ?? null, hasSeenWelcome: !isFirstLaunch });

@@ -16,7 +16,8 @@ export function createZustandMock() {
   }
   return {
     ...zustand,
-    create: (initializer?: Zustand.StateCreator<unknown>) => (initializer ? createStore(initializer) : createStore),
+    create: (initializer?: Zustand.StateCreator<unknown>) =>
+      initializer ? createStore(initializer) : createStore,
   };
 }
 

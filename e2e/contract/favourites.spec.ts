@@ -26,7 +26,9 @@ test('removing a venue that is not a favourite succeeds', async ({ server }) => 
 test('adding an unknown venue is refused with 404', async ({ server }) => {
   const { client } = await server.createUser();
 
-  await expect(addFavourite({ client, path: { venueId: crypto.randomUUID() } })).rejects.toMatchObject({
+  await expect(
+    addFavourite({ client, path: { venueId: crypto.randomUUID() } }),
+  ).rejects.toMatchObject({
     response: { status: 404, data: { code: 'venue_not_found' } },
   });
 });

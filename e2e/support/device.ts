@@ -1,4 +1,9 @@
-import { ACCESS_TOKEN_KEY, API_URL_KEY, CAMERA_PERMISSION_KEY, SCAN_EVENT } from '@dev/services/browserControls';
+import {
+  ACCESS_TOKEN_KEY,
+  API_URL_KEY,
+  CAMERA_PERMISSION_KEY,
+  SCAN_EVENT,
+} from '@dev/services/browserControls';
 import type { BrowserContextOptions, Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
@@ -41,10 +46,13 @@ export function createContextOptions({
 /** Passes `text` to the open QR scanner, as if the camera had read it. */
 export async function scanQrCode(page: Page, text: string): Promise<void> {
   await page.getByTestId('camera').waitFor({ state: 'attached' });
-  await page.evaluate(({ name, detail }) => window.dispatchEvent(new CustomEvent(name, { detail })), {
-    name: SCAN_EVENT,
-    detail: text,
-  });
+  await page.evaluate(
+    ({ name, detail }) => window.dispatchEvent(new CustomEvent(name, { detail })),
+    {
+      name: SCAN_EVENT,
+      detail: text,
+    },
+  );
 }
 
 /** Decodes the QR code in a screenshot of the page. Returns null when none is readable. */
@@ -57,7 +65,9 @@ export async function readQrCode(page: Page): Promise<string | null> {
 export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
   const context = page.context();
   if (isOffline) {
-    await context.route(`${PREVIEW_URL}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+    await context.route(`${PREVIEW_URL}/**`, async (route) =>
+      route.fulfill({ response: await route.fetch() }),
+    );
     await context.setOffline(true);
   } else {
     await context.setOffline(false);

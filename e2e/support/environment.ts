@@ -32,8 +32,14 @@ function replaceDatabaseName(address: string, databaseName: string): string {
 const redisDatabaseNumber = Math.floor(basePort / 100) % 10 || 10;
 
 export const SERVER_ENVIRONMENT = {
-  DATABASE_URL: replaceDatabaseName(process.env.DATABASE_URL || 'postgresql://localhost', `fernfork_e2e_${basePort}`),
-  REDIS_URL: replaceDatabaseName(process.env.REDIS_URL || 'redis://localhost:6379', String(redisDatabaseNumber)),
+  DATABASE_URL: replaceDatabaseName(
+    process.env.DATABASE_URL || 'postgresql://localhost',
+    `fernfork_e2e_${basePort}`,
+  ),
+  REDIS_URL: replaceDatabaseName(
+    process.env.REDIS_URL || 'redis://localhost:6379',
+    String(redisDatabaseNumber),
+  ),
   MEDIA_DIRECTORY: path.join(REPOSITORY_ROOT, 'server/var', `e2e-media-${basePort}`),
   API_PORT: String(PORTS.api),
   PREVIEW_PORT: String(PORTS.preview),

@@ -1,6 +1,12 @@
 import type { FakeServer } from '@dev/fakeServer/FakeServer';
 
-import { createApiClient, createVenueName, type TestServer, type TestUser, type TestUserOptions } from './testServer';
+import {
+  createApiClient,
+  createVenueName,
+  type TestServer,
+  type TestUser,
+  type TestUserOptions,
+} from './testServer';
 
 export function createFakeTestServer({ state, url }: FakeServer): TestServer {
   async function createUser(options: TestUserOptions = {}): Promise<TestUser> {

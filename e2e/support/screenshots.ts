@@ -21,7 +21,9 @@ async function checkAccessibility(page: Page, label: string): Promise<void> {
   const { violations } = await new AxeBuilder({ page }).disableRules(BROWSER_ONLY_RULES).analyze();
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`));
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`),
+    );
   expect.soft(findings, `accessibility of ${label}`).toEqual([]);
 }
 
@@ -46,7 +48,11 @@ function createContactSheet(screenshots: Buffer[]): Buffer {
  * serious accessibility finding. Writes `screenshots/<name>.png` with the four side by side, and
  * each one under `screenshots/single/`. `height` replaces both heights, to show a long screen whole.
  */
-export async function captureScreen(page: Page, name: string, { height }: { height?: number } = {}): Promise<void> {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  { height }: { height?: number } = {},
+): Promise<void> {
   const screenshots: Buffer[] = [];
   for (const phone of [STANDARD_PHONE, SMALL_PHONE]) {
     await page.setViewportSize({ width: phone.width, height: height ?? phone.height });
@@ -55,7 +61,9 @@ export async function captureScreen(page: Page, name: string, { height }: { heig
       // Lists, sheets and image transitions settle over several frames and emit no event.
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       const fileName = `${name}-${colorScheme}-${phone.width}.png`;
-      screenshots.push(await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'single', fileName) }));
+      screenshots.push(
+        await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'single', fileName) }),
+      );
       if (phone === STANDARD_PHONE) await checkAccessibility(page, fileName);
     }
   }

@@ -6,7 +6,10 @@ export interface FavouriteChange extends FavouriteVenue {
 }
 
 /** Returns `favourites`, newest first, with `changes` applied in their order. */
-export function applyFavouriteChanges(favourites: FavouriteVenue[], changes: FavouriteChange[]): FavouriteVenue[] {
+export function applyFavouriteChanges(
+  favourites: FavouriteVenue[],
+  changes: FavouriteChange[],
+): FavouriteVenue[] {
   return changes.reduce((result, { isFavourite, ...favourite }) => {
     const otherFavourites = result.filter(({ venue }) => venue.id !== favourite.venue.id);
     if (!isFavourite) return otherFavourites;

@@ -33,7 +33,10 @@ export function RootNavigator() {
   if (!areFontsReady || isRestoringCache || isRestoringSession) return null;
 
   return (
-    <Stack.Navigator initialRouteName={hasSeenWelcome ? 'Tabs' : 'Welcome'} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      initialRouteName={hasSeenWelcome ? 'Tabs' : 'Welcome'}
+      screenOptions={{ headerShown: false }}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {accountRoutes}
       {articlesRoutes}

@@ -20,9 +20,20 @@ export function TabNavigator({ navigation }: RootScreenProps<'Tabs'>) {
   const openScanner = () => requireSignIn(() => navigation.navigate('Scanner'));
 
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} onScanPress={openScanner} />}>
-      <Tab.Screen name="Discover" component={DiscoverScreen} options={{ title: t('tabs.discover') }} />
-      <Tab.Screen name="Favourites" component={FavouritesScreen} options={{ title: t('tabs.favourites') }} />
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} onScanPress={openScanner} />}
+    >
+      <Tab.Screen
+        name="Discover"
+        component={DiscoverScreen}
+        options={{ title: t('tabs.discover') }}
+      />
+      <Tab.Screen
+        name="Favourites"
+        component={FavouritesScreen}
+        options={{ title: t('tabs.favourites') }}
+      />
       <Tab.Screen
         name="StampCards"
         component={StampCardsScreen}

@@ -39,7 +39,8 @@ export const usePendingFavouritesStore = create<PendingFavouritesState>()(
             { venue, isFavourite, createdAt: new Date().toISOString() },
           ],
         })),
-      removeChange: (change) => set(({ changes }) => ({ changes: changes.filter((other) => other !== change) })),
+      removeChange: (change) =>
+        set(({ changes }) => ({ changes: changes.filter((other) => other !== change) })),
       setHasSendFailed: (hasSendFailed) => set({ hasSendFailed }),
     }),
     {

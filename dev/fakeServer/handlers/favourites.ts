@@ -33,24 +33,38 @@ export function registerFavouritesHandlers({ router, state }: HandlerContext) {
     const existingRow = rows.find((row) => row.userId === userId && row.venueId === venueId);
     if (existingRow) return toFavouriteVenue(existingRow);
 
-    const row = { userId, venueId: state.getVenue(venueId).id, createdAt: state.getNow().toISOString() };
+    const row = {
+      userId,
+      venueId: state.getVenue(venueId).id,
+      createdAt: state.getNow().toISOString(),
+    };
     rows.unshift(row);
     return toFavouriteVenue(row);
   }
 
-  router.addRoute<ListFavouritesData, ListFavouritesResponse>('GET', '/v1/me/favourites', ({ requireUser }) => ({
-    items: listFavourites(requireUser().id),
-    nextCursor: null,
-  }));
-
-  router.addRoute<AddFavouriteData, AddFavouriteResponse>('PUT', '/v1/me/favourites/{venueId}', ({ path, requireUser }) =>
-    addFavourite(requireUser().id, path.venueId),
+  router.addRoute<ListFavouritesData, ListFavouritesResponse>(
+    'GET',
+    '/v1/me/favourites',
+    ({ requireUser }) => ({
+      items: listFavourites(requireUser().id),
+      nextCursor: null,
+    }),
   );
 
-  router.addRoute<RemoveFavouriteData, RemoveFavouriteResponse>('DELETE', '/v1/me/favourites/{venueId}', ({ path, requireUser }) => {
-    const userId = requireUser().id;
-    rows = rows.filter((row) => row.userId !== userId || row.venueId !== path.venueId);
-  });
+  router.addRoute<AddFavouriteData, AddFavouriteResponse>(
+    'PUT',
+    '/v1/me/favourites/{venueId}',
+    ({ path, requireUser }) => addFavourite(requireUser().id, path.venueId),
+  );
+
+  router.addRoute<RemoveFavouriteData, RemoveFavouriteResponse>(
+    'DELETE',
+    '/v1/me/favourites/{venueId}',
+    ({ path, requireUser }) => {
+      const userId = requireUser().id;
+      rows = rows.filter((row) => row.userId !== userId || row.venueId !== path.venueId);
+    },
+  );
 
   return { addFavourite, listFavourites };
 }

@@ -14,7 +14,9 @@ interface ApiProviderProps {
 }
 
 function subscribeToAppFocus(setFocused: (isFocused: boolean) => void): () => void {
-  const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+  const subscription = AppState.addEventListener('change', (state) =>
+    setFocused(state === 'active'),
+  );
   return () => subscription.remove();
 }
 

@@ -8,7 +8,14 @@ import type { MapViewProps } from '@/services/types';
 import { spacing } from '@/theme/dimensions';
 
 /** The `MapView` of a build without a Google Maps key: the pins as a plain list. */
-export function PinListView({ pins, variant, selectedPinId, onPinPress, insets, style }: MapViewProps) {
+export function PinListView({
+  pins,
+  variant,
+  selectedPinId,
+  onPinPress,
+  insets,
+  style,
+}: MapViewProps) {
   if (variant === 'snippet') {
     return (
       <View className="items-center justify-center gap-2 bg-surface-muted p-4" style={style}>
@@ -44,7 +51,12 @@ export function PinListView({ pins, variant, selectedPinId, onPinPress, insets, 
               )}
             >
               <Icon name="location" color={isSelected ? 'onPrimary' : 'primary'} />
-              <Text variant="label" color={isSelected ? 'onPrimary' : 'text'} numberOfLines={1} className="flex-1">
+              <Text
+                variant="label"
+                color={isSelected ? 'onPrimary' : 'text'}
+                numberOfLines={1}
+                className="flex-1"
+              >
                 {pin.title}
               </Text>
               <Text variant="label" color={isSelected ? 'onPrimary' : 'primary'}>

@@ -29,24 +29,40 @@ export function FavouriteList({ favourites, onRefresh }: FavouriteListProps) {
   useScrollToTop(listRef);
 
   return (
-<><FlashList
-      ref={listRef}
-      data={favourites}
-      keyExtractor={({ venue }) => venue.id}
-      renderItem={({ item: { venue } }) => (<View className="px-4 pb-3"><FavouriteRow venue={venue} onRemove={() => removeFavourite(venue)} /></View>)}
-      // Keeping the position would leave a newly saved venue above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      contentContainerStyle={{ flexGrow: 1, paddingTop: spacing[4], paddingBottom }}
-      ListEmptyComponent={
-        <EmptyState
-          icon="heart-outline"
-          title={t('empty.title')}
-          message={t('empty.message')}
-          action={{ label: t('empty.action'), onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }) }}
+    <>
+      <FlashList
+        ref={listRef}
+        data={favourites}
+        keyExtractor={({ venue }) => venue.id}
+        renderItem={({ item: { venue } }) => (
+          <View className="px-4 pb-3">
+            <FavouriteRow venue={venue} onRemove={() => removeFavourite(venue)} />
+          </View>
+        )}
+        // Keeping the position would leave a newly saved venue above the visible area.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        contentContainerStyle={{ flexGrow: 1, paddingTop: spacing[4], paddingBottom }}
+        ListEmptyComponent={
+          <EmptyState
+            icon="heart-outline"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={{
+              label: t('empty.action'),
+              onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
+            }}
+          />
+        }
+      />
+      {removedVenue && (
+        <UndoBar
+          key={removedVenue.id}
+          message={t('removed', { name: removedVenue.name })}
+          onUndo={undoRemoval}
+          onTimeout={confirmRemoval}
         />
-      }
-    />
-{removedVenue && <UndoBar key={removedVenue.id} message={t('removed', { name: removedVenue.name })} onUndo={undoRemoval} onTimeout={confirmRemoval} />}</>
+      )}
+    </>
   );
 }

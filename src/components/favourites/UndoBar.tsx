@@ -25,11 +25,18 @@ export function UndoBar({ message, onUndo, onTimeout }: UndoBarProps) {
   }, [message, onTimeout]);
 
   return (
-    <View className="absolute inset-x-3 flex-row items-center rounded-card bg-brand-dark pl-4" style={{ bottom }}>
+    <View
+      className="absolute inset-x-3 flex-row items-center rounded-card bg-brand-dark pl-4"
+      style={{ bottom }}
+    >
       <Text color="white" numberOfLines={2} className="flex-1 py-2">
         {message}
       </Text>
-      <Pressable role="button" onPress={() => onUndo()} className="min-h-[52px] justify-center px-5 active:opacity-70">
+      <Pressable
+        role="button"
+        onPress={() => onUndo()}
+        className="min-h-[52px] justify-center px-5 active:opacity-70"
+      >
         <Text variant="labelLarge" color="white">
           {t('undo')}
         </Text>

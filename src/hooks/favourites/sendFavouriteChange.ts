@@ -13,7 +13,9 @@ import { favouritesQuery } from './favouritesQuery';
 const PERMANENT_REFUSAL_STATUSES = [403, 404, 409, 422];
 
 function isPermanentRefusal(error: unknown): boolean {
-  return getRefusal(error) !== null && PERMANENT_REFUSAL_STATUSES.includes(getErrorStatus(error) ?? 0);
+  return (
+    getRefusal(error) !== null && PERMANENT_REFUSAL_STATUSES.includes(getErrorStatus(error) ?? 0)
+  );
 }
 
 /** Resolves with the change as the server stored it. */
@@ -24,7 +26,10 @@ async function requestChange(change: FavouriteChange): Promise<FavouriteChange> 
   return change;
 }
 
-async function storeConfirmedChange(queryClient: QueryClient, change: FavouriteChange): Promise<void> {
+async function storeConfirmedChange(
+  queryClient: QueryClient,
+  change: FavouriteChange,
+): Promise<void> {
   const { queryKey } = favouritesQuery;
   // A list request that is in progress may predate the change.
   const wasFetching = queryClient.isFetching({ queryKey }) > 0;
@@ -39,14 +44,21 @@ async function storeConfirmedChange(queryClient: QueryClient, change: FavouriteC
 }
 
 /** Sends `change` and removes it from the queue. Rejects, leaving it queued, when a retry may succeed. */
-export async function sendFavouriteChange(queryClient: QueryClient, change: FavouriteChange): Promise<void> {
+export async function sendFavouriteChange(
+  queryClient: QueryClient,
+  change: FavouriteChange,
+): Promise<void> {
   const { userId } = useSessionStore.getState();
   try {
     const confirmedChange = await requestChange(change);
-    if (useSessionStore.getState().userId === userId) await storeConfirmedChange(queryClient, confirmedChange);
+    if (useSessionStore.getState().userId === userId)
+      await storeConfirmedChange(queryClient, confirmedChange);
   } catch (error) {
     if (!isPermanentRefusal(error)) throw error;
-    showErrorToast(i18n.t('favourites:notSaved', { name: change.venue.name }), getErrorMessage(error));
+    showErrorToast(
+      i18n.t('favourites:notSaved', { name: change.venue.name }),
+      getErrorMessage(error),
+    );
   }
   usePendingFavouritesStore.getState().removeChange(change);
 }

@@ -11,6 +11,7 @@ export function useDelayedChangeCount(venueId?: string): number {
   const isSignedIn = useIsSignedIn();
   return usePendingFavouritesStore((state) => {
     if (!isSignedIn || (isOnline && !state.hasSendFailed)) return 0;
-    return selectChanges(state).filter(({ venue }) => venueId === undefined || venue.id === venueId).length;
+    return selectChanges(state).filter(({ venue }) => venueId === undefined || venue.id === venueId)
+      .length;
   });
 }

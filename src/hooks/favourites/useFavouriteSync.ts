@@ -1,4 +1,9 @@
-import { onlineManager, type QueryClient, useIsRestoring, useQueryClient } from '@tanstack/react-query';
+import {
+  onlineManager,
+  type QueryClient,
+  useIsRestoring,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { FavouriteChange } from '@/lib/favouriteChanges';
@@ -18,7 +23,8 @@ function startSync(queryClient: QueryClient): () => void {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function getNextChange(): FavouriteChange | undefined {
-    const canSend = !isStopped && onlineManager.isOnline() && useSessionStore.getState().status === 'signedIn';
+    const canSend =
+      !isStopped && onlineManager.isOnline() && useSessionStore.getState().status === 'signedIn';
     return canSend ? selectChanges(usePendingFavouritesStore.getState())[0] : undefined;
   }
 

@@ -9,7 +9,12 @@ import { favouritesQuery } from './favouritesQuery';
 
 /** Returns the favourites query, with the pending changes applied to its data. */
 export function useFavourites() {
-  const { data: page, error, isFetching, refetch } = useQuery({ ...favouritesQuery, enabled: useIsSignedIn() });
+  const {
+    data: page,
+    error,
+    isFetching,
+    refetch,
+  } = useQuery({ ...favouritesQuery, enabled: useIsSignedIn() });
   const changes = usePendingFavouritesStore(selectChanges);
 
   const data = useMemo(() => {

@@ -13,7 +13,11 @@ interface ApiClientConfig {
 
 const { defaults, interceptors } = client.instance;
 
-export function configureApiClient({ baseUrl, getAccessToken, onUnauthorized }: ApiClientConfig): void {
+export function configureApiClient({
+  baseUrl,
+  getAccessToken,
+  onUnauthorized,
+}: ApiClientConfig): void {
   // Set on the axios instance, because the generated client's own baseURL is part of each query key.
   defaults.baseURL = baseUrl;
   defaults.timeout = REQUEST_TIMEOUT_MS;

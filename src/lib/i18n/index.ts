@@ -17,7 +17,23 @@ import social from './locales/en/social.json';
 import venueManagement from './locales/en/venueManagement.json';
 import verification from './locales/en/verification.json';
 
-const namespaces = { account, app, articles, auth, common, discovery, favourites, geocoding, loyalty, menus, photos, reports, social, venueManagement, verification };
+const namespaces = {
+  account,
+  app,
+  articles,
+  auth,
+  common,
+  discovery,
+  favourites,
+  geocoding,
+  loyalty,
+  menus,
+  photos,
+  reports,
+  social,
+  venueManagement,
+  verification,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

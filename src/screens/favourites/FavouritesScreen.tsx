@@ -20,16 +20,26 @@ export function FavouritesScreen() {
   return (
     <Screen
       header={
-        <Header variant="tab" title={t('title')} subtitle={favouriteCount ? t('count', { count: favouriteCount }) : undefined} />
+        <Header
+          variant="tab"
+          title={t('title')}
+          subtitle={favouriteCount ? t('count', { count: favouriteCount }) : undefined}
+        />
       }
-      offlineMessage={delayedChangeCount > 0 ? t('offlineChanges', { count: delayedChangeCount }) : undefined}
+      offlineMessage={
+        delayedChangeCount > 0 ? t('offlineChanges', { count: delayedChangeCount }) : undefined
+      }
     >
       {isSignedIn ? (
         <QueryView query={query} skeleton={<SkeletonList className="p-4" />}>
           {(favourites) => <FavouriteList favourites={favourites} onRefresh={query.refetch} />}
         </QueryView>
       ) : (
-        <SignInPrompt icon="heart-outline" title={t('signedOut.title')} message={t('signedOut.message')} />
+        <SignInPrompt
+          icon="heart-outline"
+          title={t('signedOut.title')}
+          message={t('signedOut.message')}
+        />
       )}
     </Screen>
   );

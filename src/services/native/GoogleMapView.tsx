@@ -10,7 +10,10 @@ const SPAN_PADDING_FACTOR = 2.4;
 /** Returns the region around `center` that shows every pin. */
 function getInitialRegion(center: Coordinates, pins: MapPin[]): Region {
   const getSpan = (axis: keyof Coordinates) =>
-    Math.max(MIN_SPAN_DEGREES, ...pins.map((pin) => Math.abs(pin[axis] - center[axis]) * SPAN_PADDING_FACTOR));
+    Math.max(
+      MIN_SPAN_DEGREES,
+      ...pins.map((pin) => Math.abs(pin[axis] - center[axis]) * SPAN_PADDING_FACTOR),
+    );
   return {
     latitude: center.lat,
     longitude: center.lng,
@@ -19,7 +22,16 @@ function getInitialRegion(center: Coordinates, pins: MapPin[]): Region {
   };
 }
 
-export function GoogleMapView({ center, pins, variant, selectedPinId, onPinPress, onLoad, insets, style }: MapViewProps) {
+export function GoogleMapView({
+  center,
+  pins,
+  variant,
+  selectedPinId,
+  onPinPress,
+  onLoad,
+  insets,
+  style,
+}: MapViewProps) {
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const isSnippet = variant === 'snippet';
 
@@ -45,7 +57,12 @@ export function GoogleMapView({ center, pins, variant, selectedPinId, onPinPress
         {pins.map((pin) => {
           const isSelected = isSnippet || pin.id === selectedPinId;
           return (
-            <GoogleMapMarker key={`${pin.id},${pin.label},${isSelected}`} pin={pin} isSelected={isSelected} onPress={onPinPress} />
+            <GoogleMapMarker
+              key={`${pin.id},${pin.label},${isSelected}`}
+              pin={pin}
+              isSelected={isSelected}
+              onPress={onPinPress}
+            />
           );
         })}
       </GoogleMap>

@@ -20,7 +20,13 @@ export function TimePicker({ label, value, onChange }: TimePickerProps) {
 
   if (Platform.OS === 'ios') {
     return (
-      <DateTimePicker {...pickerProps} aria-label={label} display="compact" locale="en-GB" accentColor={colors.primary} />
+      <DateTimePicker
+        {...pickerProps}
+        aria-label={label}
+        display="compact"
+        locale="en-GB"
+        accentColor={colors.primary}
+      />
     );
   }
   return (

@@ -8,7 +8,9 @@ export const authBrowser: AuthBrowser = {
 
   async openAuthSession(url, redirectUri) {
     // An ephemeral session skips the iOS consent alert. Our pages need no cookie from Safari.
-    const result = await WebBrowser.openAuthSessionAsync(url, redirectUri, { preferEphemeralSession: true });
+    const result = await WebBrowser.openAuthSessionAsync(url, redirectUri, {
+      preferEphemeralSession: true,
+    });
     return result.type === 'success' ? result.url : null;
   },
 };

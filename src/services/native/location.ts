@@ -22,6 +22,8 @@ export const location: LocationService = {
     if (!(await Location.hasServicesEnabledAsync())) {
       throw new Error('Location services are disabled');
     }
-    return toCoordinates(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }));
+    return toCoordinates(
+      await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
+    );
   },
 };

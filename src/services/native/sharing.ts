@@ -35,6 +35,8 @@ export const sharing: SharingService = {
   shareJsonFile(fileName, content) {
     const text = JSON.stringify(content, null, 2);
     // Share accepts only text on Android.
-    return Platform.OS === 'android' ? saveToChosenDirectory(fileName, text) : shareTemporaryFile(fileName, text);
+    return Platform.OS === 'android'
+      ? saveToChosenDirectory(fileName, text)
+      : shareTemporaryFile(fileName, text);
   },
 };
