@@ -1,8 +1,9 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from fernfork.auth.oauth_server import AppAuthorizationServer
 from fernfork.auth.sessions import Authentication, authenticate_token
 from fernfork.core.dependencies import AppRuntime, DatabaseSession, Now
 from fernfork.core.errors import ForbiddenError, UnauthenticatedError
@@ -47,3 +48,12 @@ async def require_reviewer(user: CurrentUser) -> User:
 
 
 CurrentReviewer = Annotated[User, Depends(require_reviewer)]
+
+
+async def get_authorization_server(
+    request: Request, session: DatabaseSession, runtime: AppRuntime, now: Now
+) -> AppAuthorizationServer:
+    return AppAuthorizationServer(session.sync_session, runtime.settings, now, str(request.base_url))
+
+
+OAuthServer = Annotated[AppAuthorizationServer, Depends(get_authorization_server)]

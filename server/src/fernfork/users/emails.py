@@ -1,0 +1,17 @@
+from email_validator import EmailNotValidError, validate_email
+
+from fernfork.core.errors import InvalidInputError
+
+MAX_EMAIL_LENGTH = 254
+
+
+def normalize_email(typed_email: str) -> str:
+    """Return the lower-case ASCII form, which identifies the account and which every SMTP server accepts."""
+    email = typed_email.strip()
+    if len(email) > MAX_EMAIL_LENGTH:
+        raise InvalidInputError(f"An email address can have up to {MAX_EMAIL_LENGTH} characters.")
+    try:
+        address = validate_email(email, check_deliverability=False, allow_smtputf8=False, allow_display_name=True)
+    except EmailNotValidError as error:
+        raise InvalidInputError("Enter an email address like name@example.com.") from error
+    return f"{address.local_part}@{address.ascii_domain}".lower()
