@@ -7,6 +7,7 @@ interface SessionState {
   accessToken: string | null;
   /** The owner of the query cache and the favourites queue. It outlives an expired session. */
   userId: string | null;
+  /** False on first launch, and again when a session expires, so that Welcome offers sign-in. */
   hasSeenWelcome: boolean;
   startSession(session: { accessToken: string; userId: string }): void;
   /** Signs out and keeps `userId`, so that the same user finds their queued changes again. */
@@ -24,8 +25,14 @@ export const useSessionStore = create<SessionState>()(
       userId: null,
       hasSeenWelcome: false,
       startSession: (session) => set({ ...session, status: 'signedIn', hasSeenWelcome: true }),
-      expireSession: () => set({ status: 'signedOut', accessToken: null }),
-      endSession: () => set({ status: 'signedOut', accessToken: null, userId: null }),
+      expireSession: () =>
+        set(({ status, hasSeenWelcome }) => ({
+          status: 'signedOut',
+          accessToken: null,
+          hasSeenWelcome: hasSeenWelcome && status !== 'signedIn',
+        })),
+      endSession: () =>
+        set({ status: 'signedOut', accessToken: null, userId: null, hasSeenWelcome: true }),
       markWelcomeSeen: () => set({ hasSeenWelcome: true }),
     }),
     {
@@ -40,4 +47,8 @@ export const useSessionStore = create<SessionState>()(
 
 export function useIsSignedIn(): boolean {
   return useSessionStore((state) => state.status === 'signedIn');
+}
+
+export function useHasSessionExpired(): boolean {
+  return useSessionStore((state) => state.status === 'signedOut' && state.userId !== null);
 }
