@@ -68,11 +68,11 @@ const config: ExpoConfig = {
       backgroundColor: '#296C24',
     },
     // Libraries and the project template declare these, and the app uses none of them.
+    // WRITE_EXTERNAL_STORAGE stays, because taking a photo needs it before Android 10.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.WRITE_SETTINGS',
     ],
   },

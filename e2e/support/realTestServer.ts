@@ -1,6 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
-import { createVenue, getMe, publishVenue, updateMe, uploadPhoto } from '@/lib/api/generated';
+import {
+  createVenue,
+  getProfile,
+  publishVenue,
+  updateProfile,
+  uploadPhoto,
+} from '@/lib/api/generated';
 
 import { API_URL } from './environment';
 import {
@@ -27,8 +33,8 @@ async function createUser({
   const { accessToken } = response.data;
   const client = createApiClient(API_URL, accessToken);
 
-  const { data: profile } = await getMe({ client });
-  if (displayName && !profile.displayName) await updateMe({ client, body: { displayName } });
+  const { data: profile } = await getProfile({ client });
+  if (displayName && !profile.displayName) await updateProfile({ client, body: { displayName } });
   return { id: profile.id, email, accessToken, client };
 }
 

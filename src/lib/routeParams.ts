@@ -36,7 +36,7 @@ export type RootStackParamList = {
   ReviewerQueue: undefined;
   ApplicationReview: { applicationId: string };
   ReportQueue: undefined;
-  SocialLinks: { venueId: string };
+  SocialLinks: { venueId: string; connectCode?: string };
   GuidanceHub: undefined;
   Article: { articleId: string };
   ArticleEditor: { articleId?: string } | undefined;

@@ -3,7 +3,7 @@ import * as Linking from 'expo-linking';
 
 import type { RootStackParamList } from '@/lib/routeParams';
 
-// `sign-in` and `meta-connect` have no screen: the hook that opened the browser handles each.
+// `sign-in` has no screen: useSessionLifecycle handles it.
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: [Linking.createURL('/'), 'fernfork://'],
   config: {
@@ -35,7 +35,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       StampCode: 'my-venues/:venueId/stamp-code',
       RewardScanner: 'my-venues/:venueId/rewards',
       Verification: 'my-venues/:venueId/verification',
-      SocialLinks: 'my-venues/:venueId/social',
+      SocialLinks: { path: 'my-venues/:venueId/social', alias: ['meta-connect'] },
       ReviewerQueue: 'applications',
       ApplicationReview: 'applications/:applicationId',
       ReportQueue: 'reports',
