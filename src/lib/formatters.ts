@@ -27,9 +27,6 @@ export const formatTime = createDateFormatter({
   hourCycle: 'h23',
 });
 
-/** "Tue" */
-export const formatShortWeekday = createDateFormatter({ weekday: 'short' });
-
 const formatNumericDate = createDateFormatter({
   day: '2-digit',
   month: '2-digit',

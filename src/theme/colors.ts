@@ -62,3 +62,6 @@ export const darkColors: ThemeColors = {
   errorContainer: '#690005',
   onErrorContainer: '#FFB4AB',
 };
+
+/** From the top of a photo downwards. */
+export const PHOTO_SCRIM_GRADIENT = ['rgba(0, 0, 0, 0.45)', 'rgba(0, 0, 0, 0)'] as const;

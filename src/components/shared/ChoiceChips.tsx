@@ -30,7 +30,7 @@ export function ChoiceChips<Value>({
       <View role="radiogroup" aria-label={fieldProps.label} className="flex-row flex-wrap gap-x-2">
         {options.map((option) => (
           <Chip
-            key={option.label}
+            key={String(option.value)}
             role="radio"
             variant="choice"
             label={option.label}

@@ -33,7 +33,7 @@ export function MultiChoiceChips<Value>({
           const isSelected = selectedValues.includes(option.value);
           return (
             <Chip
-              key={option.label}
+              key={String(option.value)}
               variant="choice"
               label={option.label}
               icon={isSelected ? 'checkmark' : (option.icon ?? 'add')}

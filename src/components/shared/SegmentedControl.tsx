@@ -54,7 +54,7 @@ export function SegmentedControl<Value>({
         const color = isSelected ? selectedColor : 'textSecondary';
         return (
           <Pressable
-            key={option.label}
+            key={String(option.value)}
             role="tab"
             aria-label={option.label}
             aria-selected={isSelected}

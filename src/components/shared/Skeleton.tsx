@@ -1,13 +1,13 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-const PULSE_ANIMATION: CSSAnimationProperties = {
+const PULSE_ANIMATION = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.4 } },
   animationDuration: 700,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
-};
+} as const;
 
 /** A pulsing placeholder. `className` sets its size and radius. */
 export function Skeleton({ className }: { className: string }) {

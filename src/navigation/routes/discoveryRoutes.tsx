@@ -1,1 +1,5 @@
-export const discoveryRoutes = <></>;
+import { VenueDetailScreen } from '@/screens/discovery/VenueDetailScreen';
+
+import { Stack } from '../Stack';
+
+export const discoveryRoutes = <Stack.Screen name="VenueDetail" component={VenueDetailScreen} />;

@@ -1,0 +1,74 @@
+import * as Linking from 'expo-linking';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LocationAutocomplete } from '@/components/geocoding/LocationAutocomplete';
+import { Button } from '@/components/shared/Button';
+import { Notice } from '@/components/shared/Notice';
+import { useChooseDeviceArea } from '@/hooks/discovery/useChooseDeviceArea';
+import type { Location } from '@/lib/api/generated';
+import { showErrorToast } from '@/lib/toast';
+import { createNamedArea } from '@/lib/venueSearch';
+import { useDiscoverStore } from '@/stores/discover';
+
+const MAX_SUGGESTION_COUNT = 10;
+
+export function AreaForm({ onAreaChosen }: { onAreaChosen?: () => void }) {
+  const { t } = useTranslation('discovery');
+  const [text, setText] = useState('');
+  const chooseArea = useDiscoverStore((state) => state.chooseArea);
+  const deviceAreaMutation = useChooseDeviceArea();
+
+  const chooseLocation = (location: Location) => {
+    chooseArea(createNamedArea(location));
+    onAreaChosen?.();
+  };
+
+  const chooseDeviceArea = () =>
+    deviceAreaMutation.mutate(undefined, {
+      onSuccess: (outcome) => outcome === 'chosen' && onAreaChosen?.(),
+    });
+
+  const openSettings = async () => {
+    try {
+      await Linking.openSettings();
+    } catch {
+      showErrorToast(t('area.settingsFailed'));
+    }
+  };
+
+  return (
+    <View className="gap-4">
+      <LocationAutocomplete
+        label={t('area.fieldLabel')}
+        value={text}
+        onChangeText={setText}
+        onSelect={chooseLocation}
+        maxSuggestionCount={MAX_SUGGESTION_COUNT}
+      />
+      <Button
+        variant="tinted"
+        icon="navigate"
+        label={t('area.useDevice')}
+        isLoading={deviceAreaMutation.isPending}
+        onPress={chooseDeviceArea}
+      />
+      {deviceAreaMutation.data === 'permissionRefused' && (
+        <Notice message={t('area.permissionRefused')}>
+          <Button
+            variant="accent"
+            size="small"
+            icon="settings-outline"
+            label={t('area.openSettings')}
+            onPress={() => void openSettings()}
+            className="-ml-3.5 self-start"
+          />
+        </Notice>
+      )}
+      {(deviceAreaMutation.data === 'positionUnavailable' || deviceAreaMutation.isError) && (
+        <Notice message={t('area.positionUnavailable')} />
+      )}
+    </View>
+  );
+}
