@@ -30,11 +30,18 @@ export function registerArticlesHandlers({ router, state }: HandlerContext) {
 
   function getArticle(articleId: string): ArticleDetail {
     const article = articles.get(articleId);
-    if (!article) throw new Refusal(404, { code: 'article_not_found', message: 'This article is no longer available.' });
+    if (!article)
+      throw new Refusal(404, {
+        code: 'article_not_found',
+        message: 'This article is no longer available.',
+      });
     return article;
   }
 
-  function saveArticle(values: Partial<ArticleInput> = {}, id: string = randomUUID()): ArticleDetail {
+  function saveArticle(
+    values: Partial<ArticleInput> = {},
+    id: string = randomUUID(),
+  ): ArticleDetail {
     const { status, ...content } = { ...DEFAULT_CONTENT, ...values };
     const now = state.getNow().toISOString();
     articles.set(id, {
@@ -50,16 +57,26 @@ export function registerArticlesHandlers({ router, state }: HandlerContext) {
 
   router.addRoute<ListArticlesData, ListArticlesResponse>('GET', '/v1/articles', ({ query }) => {
     const isDraftList = query.get('status') === 'draft';
-    const items = [...articles.values()].filter((article) => (article.publishedAt === null) === isDraftList);
+    const items = [...articles.values()].filter(
+      (article) => (article.publishedAt === null) === isDraftList,
+    );
     return { items, nextCursor: null };
   });
 
-  router.addRoute<GetArticleData, GetArticleResponse>('GET', '/v1/articles/{articleId}', ({ path }) => getArticle(path.articleId));
+  router.addRoute<GetArticleData, GetArticleResponse>(
+    'GET',
+    '/v1/articles/{articleId}',
+    ({ path }) => getArticle(path.articleId),
+  );
 
-  router.addRoute<CreateArticleData, CreateArticleResponse>('POST', '/v1/articles', ({ body }) => saveArticle(body));
+  router.addRoute<CreateArticleData, CreateArticleResponse>('POST', '/v1/articles', ({ body }) =>
+    saveArticle(body),
+  );
 
-  router.addRoute<UpdateArticleData, UpdateArticleResponse>('PUT', '/v1/articles/{articleId}', ({ path, body }) =>
-    saveArticle(body, path.articleId),
+  router.addRoute<UpdateArticleData, UpdateArticleResponse>(
+    'PUT',
+    '/v1/articles/{articleId}',
+    ({ path, body }) => saveArticle(body, path.articleId),
   );
 
   return { getArticle, saveArticle };

@@ -22,7 +22,13 @@ export function ArticleAccessGate({ error, children }: ArticleAccessGateProps) {
   const refusalCode = getRefusal(error)?.code;
 
   if (!isSignedIn) {
-    return <SignInPrompt icon="book-outline" title={t('signedOut.title')} message={t('signedOut.message')} />;
+    return (
+      <SignInPrompt
+        icon="book-outline"
+        title={t('signedOut.title')}
+        message={t('signedOut.message')}
+      />
+    );
   }
   if (refusalCode === 'forbidden') {
     return (

@@ -14,7 +14,10 @@ interface ArticleContentProps {
   caption?: string;
 }
 
-export function ArticleContent({ article: { topic, title, summary, body }, caption }: ArticleContentProps) {
+export function ArticleContent({
+  article: { topic, title, summary, body },
+  caption,
+}: ArticleContentProps) {
   const { t } = useTranslation('articles');
   return (
     <View className="gap-3">
@@ -29,7 +32,11 @@ export function ArticleContent({ article: { topic, title, summary, body }, capti
       <Text role="heading" variant="display">
         {title}
       </Text>
-      {summary ? <Text variant="labelLarge" color="textSecondary">{summary}</Text> : null}
+      {summary ? (
+        <Text variant="labelLarge" color="textSecondary">
+          {summary}
+        </Text>
+      ) : null}
       {caption ? <Text color="textMuted">{caption}</Text> : null}
       <ArticleMarkdown markdown={body} />
     </View>

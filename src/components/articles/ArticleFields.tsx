@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips } from '@/components/shared/ChoiceChips';
 import { FormTextField } from '@/components/shared/FormTextField';
-import { MAX_BODY_LENGTH, MAX_SUMMARY_LENGTH, MAX_TITLE_LENGTH, type ArticleFormValues } from '@/lib/articleForm';
+import {
+  MAX_BODY_LENGTH,
+  MAX_SUMMARY_LENGTH,
+  MAX_TITLE_LENGTH,
+  type ArticleFormValues,
+} from '@/lib/articleForm';
 import { ARTICLE_TOPIC_ICONS, ARTICLE_TOPICS } from '@/lib/articleTopics';
 
 const BODY_FIELD_MIN_HEIGHT = 320;
@@ -14,10 +19,19 @@ export function ArticleFields({ control }: { control: Control<ArticleFormValues>
 
   return (
     <>
-      <FormTextField control={control} name="title" label={t('editor.title')} maxCharacters={MAX_TITLE_LENGTH} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('editor.title')}
+        maxCharacters={MAX_TITLE_LENGTH}
+      />
       <ChoiceChips
         label={t('editor.topic')}
-        options={ARTICLE_TOPICS.map((value) => ({ value, label: t(`topics.${value}`), icon: ARTICLE_TOPIC_ICONS[value] }))}
+        options={ARTICLE_TOPICS.map((value) => ({
+          value,
+          label: t(`topics.${value}`),
+          icon: ARTICLE_TOPIC_ICONS[value],
+        }))}
         value={topic.field.value}
         onChange={topic.field.onChange}
         error={topic.fieldState.error?.message}

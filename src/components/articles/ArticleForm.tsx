@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/shared/Button';
 import { Dialog } from '@/components/shared/Dialog';
-import { DiscardChangesGuard, type DiscardChangesGuardHandle } from '@/components/shared/DiscardChangesGuard';
+import {
+  DiscardChangesGuard,
+  type DiscardChangesGuardHandle,
+} from '@/components/shared/DiscardChangesGuard';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { Header } from '@/components/shared/Header';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
@@ -39,7 +42,11 @@ export function ArticleForm({ article }: { article?: ArticleDetail }) {
     navigation.popTo('GuidanceHub');
   }
 
-  const editor = useArticleEditor({ article, onSaved: openSavedArticle, onInvalid: () => setMode('write') });
+  const editor = useArticleEditor({
+    article,
+    onSaved: openSavedArticle,
+    onInvalid: () => setMode('write'),
+  });
   const { form, savingStatus } = editor;
 
   return (
@@ -47,7 +54,11 @@ export function ArticleForm({ article }: { article?: ArticleDetail }) {
       header={
         <Header
           title={t(article ? 'editArticle' : 'newArticle')}
-          actions={article && <DeleteArticleButton articleId={article.id} onDeleted={leaveDeletedArticle} />}
+          actions={
+            article && (
+              <DeleteArticleButton articleId={article.id} onDeleted={leaveDeletedArticle} />
+            )
+          }
         />
       }
       actions={
@@ -76,7 +87,11 @@ export function ArticleForm({ article }: { article?: ArticleDetail }) {
         value={mode}
         onChange={setMode}
       />
-      {mode === 'write' ? <ArticleFields control={form.control} /> : <ArticlePreview values={form.getValues()} />}
+      {mode === 'write' ? (
+        <ArticleFields control={form.control} />
+      ) : (
+        <ArticlePreview values={form.getValues()} />
+      )}
       <DiscardChangesGuard ref={guardRef} hasChanges={form.formState.isDirty} />
       <Dialog
         isOpen={editor.hasConflict}

@@ -10,7 +10,12 @@ import { ArticleRenderer } from './ArticleRenderer';
 
 function createStyles(colors: ReturnType<typeof useThemeColors>): MarkedStyles {
   // Each font file has one weight, so the library's default weights are reset.
-  const text: TextStyle = { ...typography.bodyLarge, lineHeight: 26, fontWeight: 'normal', color: colors.textSecondary };
+  const text: TextStyle = {
+    ...typography.bodyLarge,
+    lineHeight: 26,
+    fontWeight: 'normal',
+    color: colors.textSecondary,
+  };
   const heading: TextStyle = {
     fontWeight: 'normal',
     color: colors.text,

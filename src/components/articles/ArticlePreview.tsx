@@ -8,7 +8,13 @@ import { ArticleContent } from './ArticleContent';
 export function ArticlePreview({ values }: { values: ArticleFormValues }) {
   const { t } = useTranslation('articles');
   if (values.title.trim() === '' && values.body.trim() === '') {
-    return <EmptyState icon="eye-outline" title={t('editor.emptyPreview.title')} message={t('editor.emptyPreview.message')} />;
+    return (
+      <EmptyState
+        icon="eye-outline"
+        title={t('editor.emptyPreview.title')}
+        message={t('editor.emptyPreview.message')}
+      />
+    );
   }
   return <ArticleContent article={values} />;
 }

@@ -34,12 +34,23 @@ export class ArticleRenderer extends Renderer {
     return this.renderInertText(description);
   }
 
-  override list(isOrdered: boolean, items: ReactNode[], _style?: ViewStyle, textStyle?: TextStyle, startNumber = 1): ReactNode {
+  override list(
+    isOrdered: boolean,
+    items: ReactNode[],
+    _style?: ViewStyle,
+    textStyle?: TextStyle,
+    startNumber = 1,
+  ): ReactNode {
     return (
       <View key={this.getKey()} className="gap-2 py-1.5">
         {items.map((item, index) => (
           <View key={index} className="flex-row gap-1">
-            <Text variant="labelLarge" color="primary" className="min-w-5" style={{ lineHeight: textStyle?.lineHeight }}>
+            <Text
+              variant="labelLarge"
+              color="primary"
+              className="min-w-5"
+              style={{ lineHeight: textStyle?.lineHeight }}
+            >
               {isOrdered ? `${startNumber + index}.` : '•'}
             </Text>
             <View className="flex-1">{item}</View>

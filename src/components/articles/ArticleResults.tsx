@@ -29,14 +29,22 @@ export function ArticleResults({ query, filters, onClearFilters }: ArticleResult
         action={{ label: t('hub.noMatches.action'), onPress: onClearFilters }}
       />
     ) : (
-      <EmptyState icon="book-outline" title={t(`hub.empty.${status}.title`)} message={t(`hub.empty.${status}.message`)} />
+      <EmptyState
+        icon="book-outline"
+        title={t(`hub.empty.${status}.title`)}
+        message={t(`hub.empty.${status}.message`)}
+      />
     );
 
   return (
     <QueryView query={query} isEmpty={(articles) => articles.length === 0} empty={empty}>
       {(articles) => (
         <>
-          {filters.query ? <ArticleRows articles={articles} /> : <ArticleSections articles={articles} />}
+          {filters.query ? (
+            <ArticleRows articles={articles} />
+          ) : (
+            <ArticleSections articles={articles} />
+          )}
           {query.hasNextPage && (
             <Button
               variant="neutral"

@@ -18,7 +18,12 @@ export function DeleteArticleButton({ articleId, onDeleted }: DeleteArticleButto
 
   return (
     <>
-      <IconButton icon="trash-outline" color="error" label={t('deletion.action')} onPress={() => setIsDialogOpen(true)} />
+      <IconButton
+        icon="trash-outline"
+        color="error"
+        label={t('deletion.action')}
+        onPress={() => setIsDialogOpen(true)}
+      />
       <Dialog
         isOpen={isDialogOpen}
         onClose={closeDialog}
@@ -28,7 +33,9 @@ export function DeleteArticleButton({ articleId, onDeleted }: DeleteArticleButto
         message={t('deletion.message')}
         confirmLabel={t('common:actions.delete')}
         isLoading={deletion.isPending}
-        onConfirm={() => deletion.mutate({ path: { articleId } }, { onSuccess: onDeleted, onSettled: closeDialog })}
+        onConfirm={() =>
+          deletion.mutate({ path: { articleId } }, { onSuccess: onDeleted, onSettled: closeDialog })
+        }
       />
     </>
   );

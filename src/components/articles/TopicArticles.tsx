@@ -9,7 +9,12 @@ import { ArticleRows } from './ArticleRows';
 export function TopicArticles({ topics }: { topics: ArticleTopic[] }) {
   const query = useArticles({ topic: topics });
   return (
-    <QueryView query={query} skeleton={<SkeletonList count={2} />} isEmpty={(articles) => articles.length === 0} empty={null}>
+    <QueryView
+      query={query}
+      skeleton={<SkeletonList count={2} />}
+      isEmpty={(articles) => articles.length === 0}
+      empty={null}
+    >
       {(articles) => <ArticleRows articles={articles} />}
     </QueryView>
   );

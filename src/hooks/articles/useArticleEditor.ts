@@ -48,7 +48,10 @@ export function useArticleEditor({ article, onSaved, onInvalid }: ArticleEditorO
     hasConflict: isConflict(mutation.error),
     dismissConflict: mutation.reset,
     saveArticle: (status: ArticleStatus) =>
-      void form.handleSubmit((values) => sendArticle({ content: { ...values, status } }), onInvalid)(),
+      void form.handleSubmit(
+        (values) => sendArticle({ content: { ...values, status } }),
+        onInvalid,
+      )(),
     overwriteArticle: () => {
       if (mutation.variables) sendArticle({ ...mutation.variables, shouldOverwrite: true });
     },

@@ -1,7 +1,13 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { createArticle, getArticle, updateArticle, type ArticleDetail, type ArticleInput } from '@/lib/api/generated';
+import {
+  createArticle,
+  getArticle,
+  updateArticle,
+  type ArticleDetail,
+  type ArticleInput,
+} from '@/lib/api/generated';
 import {
   deleteArticleMutation,
   getArticleQueryKey,
@@ -28,7 +34,10 @@ export function useSaveArticle(article: ArticleDetail | undefined) {
       return (await updateArticle({ path, body: { ...content, version } })).data;
     },
     onSuccess(savedArticle) {
-      queryClient.setQueryData(getArticleQueryKey({ path: { articleId: savedArticle.id } }), savedArticle);
+      queryClient.setQueryData(
+        getArticleQueryKey({ path: { articleId: savedArticle.id } }),
+        savedArticle,
+      );
       void queryClient.invalidateQueries({ queryKey: listArticlesQueryKey() });
     },
   });

@@ -2,10 +2,16 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 
 import { useIsOnline } from '@/hooks/shared/useIsOnline';
 import type { ListArticlesData } from '@/lib/api/generated';
-import { getArticleOptions, listArticlesInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import {
+  getArticleOptions,
+  listArticlesInfiniteOptions,
+} from '@/lib/api/generated/@tanstack/react-query.gen';
 import { useIsSignedIn } from '@/stores/session';
 
-export type ArticleFilters = Pick<NonNullable<ListArticlesData['query']>, 'query' | 'topic' | 'status'>;
+export type ArticleFilters = Pick<
+  NonNullable<ListArticlesData['query']>,
+  'query' | 'topic' | 'status'
+>;
 
 export function useArticles(filters: ArticleFilters) {
   const isOnline = useIsOnline();

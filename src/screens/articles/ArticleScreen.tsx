@@ -21,16 +21,25 @@ export function ArticleScreen({ route, navigation }: RootScreenProps<'Article'>)
   const canEdit = useIsReviewer() && query.data !== undefined;
 
   const editButton = canEdit && (
-    <IconButton icon="create-outline" label={t('editArticle')} onPress={() => navigation.navigate('ArticleEditor', { articleId })} />
+    <IconButton
+      icon="create-outline"
+      label={t('editArticle')}
+      onPress={() => navigation.navigate('ArticleEditor', { articleId })}
+    />
   );
 
   return (
-    <ScrollScreen header={<Header title={t('reader.title')} actions={editButton} />} onRefresh={query.refetch}>
+    <ScrollScreen
+      header={<Header title={t('reader.title')} actions={editButton} />}
+      onRefresh={query.refetch}
+    >
       <ArticleAccessGate error={query.error}>
         <QueryView query={query} skeleton={<ArticleSkeleton />}>
           {(article) => (
             <View className="gap-4 p-1">
-              {article.publishedAt === null && <Notice tone="accent" icon="eye-off-outline" message={t('reader.draftNotice')} />}
+              {article.publishedAt === null && (
+                <Notice tone="accent" icon="eye-off-outline" message={t('reader.draftNotice')} />
+              )}
               <ArticleContent
                 article={article}
                 caption={`${t('reader.updated', { date: formatDate(article.updatedAt) })} · ${t('readingTime', { count: article.readingMinutes })}`}

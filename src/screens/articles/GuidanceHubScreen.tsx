@@ -23,7 +23,11 @@ export function GuidanceHubScreen({ navigation }: RootScreenProps<'GuidanceHub'>
   const [searchText, setSearchText] = useState('');
   const [topic, setTopic] = useState<ArticleTopic | null>(null);
   const [status, setStatus] = useState<ArticleStatus>('published');
-  const filters = { query: useDebouncedValue(searchText.trim()), topic: topic ? [topic] : undefined, status };
+  const filters = {
+    query: useDebouncedValue(searchText.trim()),
+    topic: topic ? [topic] : undefined,
+    status,
+  };
   const query = useArticles(filters);
 
   const clearFilters = () => {
@@ -32,11 +36,19 @@ export function GuidanceHubScreen({ navigation }: RootScreenProps<'GuidanceHub'>
   };
 
   const addButton = isReviewer && (
-    <IconButton icon="add" variant="tinted" label={t('newArticle')} onPress={() => navigation.navigate('ArticleEditor')} />
+    <IconButton
+      icon="add"
+      variant="tinted"
+      label={t('newArticle')}
+      onPress={() => navigation.navigate('ArticleEditor')}
+    />
   );
 
   return (
-    <ScrollScreen header={<Header variant="list" title={t('hub.title')} actions={addButton} />} onRefresh={query.refetch}>
+    <ScrollScreen
+      header={<Header variant="list" title={t('hub.title')} actions={addButton} />}
+      onRefresh={query.refetch}
+    >
       <ArticleAccessGate error={query.error}>
         <SearchField label={t('hub.search')} value={searchText} onChangeText={setSearchText} />
         {isReviewer && (
