@@ -6,7 +6,8 @@ from fernfork.loyalty.models import StampCardTemplate
 from fernfork.social.models import SocialLink, SocialPlatform
 from fernfork.venues.enums import MemberRole, VenueStatus, VerificationState
 from tests.factories.base import add_member, create_user, create_venue, save_row
-from tests.factories.discovery import EXPIRED, VERIFIED, create_menu_with_dishes
+from tests.factories.discovery import EXPIRED, VERIFIED
+from tests.factories.venues import create_menu
 from tests.fakes import START_TIME
 
 SCORES = {"sourcing": 4, "waste": 4, "energy": 5, "packaging": 3, "plant_based": 4}
@@ -29,8 +30,8 @@ async def test_photos_start_with_the_cover(client, session):
 
 async def test_only_active_menus_are_shown(client, session):
     venue = await create_venue(session)
-    await create_menu_with_dishes(session, venue, name="Lunch")
-    await create_menu_with_dishes(session, venue, name="Christmas", active=False)
+    await create_menu(session, venue, name="Lunch")
+    await create_menu(session, venue, name="Christmas", active=False)
 
     assert [menu["name"] for menu in (await get_detail(client, venue))["menus"]] == ["Lunch"]
 
@@ -80,7 +81,7 @@ async def test_response_holds_no_user_id(client, session):
 async def test_statement_count_is_the_same_with_12_photos_and_200_dishes(client, session, sql_statements):
     small_venue = await create_venue(session)
     large_venue = await create_venue(session, photo_count=12)
-    await create_menu_with_dishes(session, large_venue, dish_count=200)
+    await create_menu(session, large_venue, dish_count=200)
     sql_statements.clear()
     await get_detail(client, small_venue)
     small_statement_count = len(sql_statements)
@@ -130,3 +131,9 @@ async def test_reviewer_reads_hidden_venues_only(client, session, sign_in, value
 
 async def test_unknown_venue_is_not_found(client):
     assert (await client.get(f"/v1/venues/{uuid4()}")).status_code == 404
+
+
+async def test_phone_is_shown_as_it_is_dialled_in_the_uk(client, session):
+    venue = await create_venue(session, phone="+442079460000")
+
+    assert (await get_detail(client, venue))["phone"] == "020 7946 0000"

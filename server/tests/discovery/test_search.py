@@ -7,11 +7,11 @@ from tests.factories.base import SW1A_1AA, create_venue
 from tests.factories.discovery import (
     EXPIRED,
     VERIFIED,
-    create_menu_with_dishes,
     get_position_north,
     search_venue_names,
     search_venues,
 )
+from tests.factories.venues import create_menu
 from tests.fakes import START_TIME
 
 
@@ -91,10 +91,10 @@ async def test_minimum_rating_is_inclusive(client, session):
 
 @pytest.mark.parametrize(("diet", "expected_names"), [("vegan", {"Vegan"}), ("vegetarian", {"Vegan", "Vegetarian"})])
 async def test_diet_filter_needs_a_dish_on_an_active_menu(client, session, diet, expected_names):
-    await create_menu_with_dishes(session, await create_venue(session, name="Vegan"), tags=["vegan"])
-    await create_menu_with_dishes(session, await create_venue(session, name="Vegetarian"), tags=["vegetarian"])
-    await create_menu_with_dishes(session, await create_venue(session, name="Local"), tags=["local"])
-    await create_menu_with_dishes(session, await create_venue(session, name="Inactive"), tags=["vegan"], active=False)
+    await create_menu(session, await create_venue(session, name="Vegan"), dish_count=1, tags=["vegan"])
+    await create_menu(session, await create_venue(session, name="Vegetarian"), dish_count=1, tags=["vegetarian"])
+    await create_menu(session, await create_venue(session, name="Local"), dish_count=1, tags=["local"])
+    await create_menu(session, await create_venue(session, name="Inactive"), dish_count=1, tags=["vegan"], active=False)
 
     assert set(await search_venue_names(client, diet=diet)) == expected_names
 

@@ -1,9 +1,8 @@
 import math
 from datetime import date
 
-from fernfork.menus.models import Dish, Menu
 from fernfork.venues.enums import VerificationState
-from tests.factories.base import SW1A_1AA, save_row
+from tests.factories.base import SW1A_1AA
 
 KM_PER_DEGREE_OF_LATITUDE = 6371 * math.pi / 180
 VERIFIED = {"stored_verification_state": VerificationState.VERIFIED, "verified_until": date(2027, 6, 15), "rating": 4.0}
@@ -21,13 +20,6 @@ def build_hours(*intervals):
 
 def build_daily_hours(open_time, close_time):
     return build_hours(*((day, open_time, close_time) for day in range(7)))
-
-
-async def create_menu_with_dishes(session, venue, *, dish_count=1, tags=(), name="Lunch", active=True):
-    dishes = [
-        Dish(name=f"Dish {index}", price_pence=450, tags=list(tags), sort_order=index) for index in range(dish_count)
-    ]
-    return await save_row(session, Menu(venue_id=venue.id, name=name, active=active, sort_order=0, dishes=dishes))
 
 
 async def search_venues(client, **parameters):
