@@ -1,3 +1,6 @@
-export function useStampCardCounts() {
-  return { cardCount: 0, rewardCount: 0 };
+import { useLoadedStampCards } from './useStampCards';
+
+export function useStampCardCounts(): { cardCount: number; rewardCount: number } {
+  const cards = useLoadedStampCards();
+  return { cardCount: cards.length, rewardCount: cards.filter((card) => card.isRedeemable).length };
 }

@@ -1,0 +1,19 @@
+export interface LiveEvent<Data = Record<string, unknown>> {
+  type: string;
+  venueId: string | null;
+  data: Data;
+}
+
+type LiveEventListener = (event: LiveEvent) => void;
+
+const listeners = new Set<LiveEventListener>();
+
+/** Returns the function that unsubscribes. */
+export function subscribeToLiveEvents(listener: LiveEventListener): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+export function dispatchLiveEvent(event: LiveEvent): void {
+  listeners.forEach((listener) => listener(event));
+}
