@@ -1,1 +1,5 @@
-export const menusRoutes = <></>;
+import { MenuEditorScreen } from '@/screens/menus/MenuEditorScreen';
+
+import { Stack } from '../Stack';
+
+export const menusRoutes = <Stack.Screen name="MenuEditor" component={MenuEditorScreen} />;

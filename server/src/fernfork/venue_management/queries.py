@@ -4,7 +4,6 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fernfork.loyalty.models import StampCardTemplate
 from fernfork.menus.models import Dish, Menu
 from fernfork.users.models import User
 from fernfork.venue_management.schemas import (
@@ -44,11 +43,9 @@ async def list_member_venues(session: AsyncSession, user_id: UUID, now: datetime
 
 
 async def load_checklist(session: AsyncSession, venue: Venue) -> VenueChecklist:
-    statement = select(
-        exists().where(Menu.venue_id == venue.id, Menu.active, Dish.menu_id == Menu.id),
-        exists().where(StampCardTemplate.venue_id == venue.id, StampCardTemplate.active),
+    has_dish = await session.scalar(
+        select(exists().where(Menu.venue_id == venue.id, Menu.active, Dish.menu_id == Menu.id))
     )
-    has_dish, has_stamp_card = (await session.execute(statement)).one()
     return VenueChecklist(
         photos=venue.cover_photo_id is not None,
         address=bool(venue.address_line and venue.postcode),
@@ -57,7 +54,6 @@ async def load_checklist(session: AsyncSession, venue: Venue) -> VenueChecklist:
         description=bool(venue.description),
         features=bool(venue.features),
         contact=bool(venue.phone or venue.website),
-        stamp_card=has_stamp_card,
     )
 
 

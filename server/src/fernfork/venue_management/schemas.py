@@ -50,7 +50,6 @@ class VenueChecklist(Schema):
     description: bool
     features: bool
     contact: bool
-    stamp_card: bool
 
 
 class ManagedVenue(Schema):

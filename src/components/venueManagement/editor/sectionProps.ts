@@ -1,0 +1,7 @@
+import type { Control } from 'react-hook-form';
+
+import type { VenueFormValues } from '@/lib/venueForm';
+
+export interface SectionProps {
+  control: Control<VenueFormValues>;
+}

@@ -1,0 +1,42 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { createDish, updateDish, type DishDetail, type DishRequest } from '@/lib/api/generated';
+import { showFormErrors } from '@/lib/api/showErrors';
+import { createDishFormValues, dishFormSchema } from '@/lib/dishForm';
+import { showSuccessToast } from '@/lib/toast';
+
+import { useMenuCallbacks } from './useMenus';
+
+/** Edits `dish`, or adds a dish to the menu when it is absent. */
+export function useDishForm(venueId: string, menuId: string, dish: DishDetail | undefined) {
+  const { t } = useTranslation('menus');
+  const form = useForm({
+    resolver: zodResolver(dishFormSchema),
+    defaultValues: createDishFormValues(dish),
+  });
+  const { mutate, isPending } = useMutation({
+    mutationFn: async (body: DishRequest) => {
+      const path = { venueId, menuId };
+      await (dish
+        ? updateDish({ path: { ...path, dishId: dish.id }, body })
+        : createDish({ path, body }));
+    },
+    ...useMenuCallbacks(venueId, { showError: (error) => showFormErrors(error, form) }),
+  });
+
+  function saveDish(onSaved: () => void): void {
+    void form.handleSubmit((body) =>
+      mutate(body, {
+        onSuccess: () => {
+          showSuccessToast(t('dish.saved', { name: body.name }));
+          onSaved();
+        },
+      }),
+    )();
+  }
+
+  return { form, isSaving: isPending, saveDish };
+}
