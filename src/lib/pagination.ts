@@ -1,6 +1,4 @@
-import type { InfiniteData } from '@tanstack/react-query';
-
-interface Page<Item> {
+export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }
@@ -10,7 +8,3 @@ export const CURSOR_PAGE_OPTIONS = {
   initialPageParam: {},
   getNextPageParam: (lastPage: Page<unknown>) => lastPage.nextCursor,
 };
-
-export function listPageItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
-  return pages.flatMap((page) => page.items);
-}

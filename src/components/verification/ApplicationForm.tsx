@@ -29,7 +29,7 @@ export function ApplicationForm({ header, venueId, verification }: ApplicationFo
   const uploadsRef = useRef<PhotoUploads[]>([]);
 
   const runAfterUploads = (action: () => Promise<void>) => {
-    if (confirmUploadsFinished(...uploadsRef.current)) void action();
+    if (confirmUploadsFinished(uploadsRef.current)) void action();
   };
 
   const actions = (
