@@ -39,12 +39,27 @@ export function HiddenVenueList() {
         getKey={({ venue }) => venue.id}
         renderItem={({ venue, postcode, reason, hiddenAt }) => (
           <Card className="gap-3">
-            <ModeratedVenueHeader venue={venue} postcode={postcode} timeText={t('hiddenVenues.hiddenOn', { date: formatDate(hiddenAt) })} />
+            <ModeratedVenueHeader
+              venue={venue}
+              postcode={postcode}
+              timeText={t('hiddenVenues.hiddenOn', { date: formatDate(hiddenAt) })}
+            />
             <Text color="textSecondary">{reason}</Text>
-            <Button label={t('hiddenVenues.restore')} variant="tinted" size="small" onPress={() => setVenueToRestore(venue)} />
+            <Button
+              label={t('hiddenVenues.restore')}
+              variant="tinted"
+              size="small"
+              onPress={() => setVenueToRestore(venue)}
+            />
           </Card>
         )}
-        empty={<EmptyState icon="eye-off-outline" title={t('hiddenVenues.emptyTitle')} message={t('hiddenVenues.emptyMessage')} />}
+        empty={
+          <EmptyState
+            icon="eye-off-outline"
+            title={t('hiddenVenues.emptyTitle')}
+            message={t('hiddenVenues.emptyMessage')}
+          />
+        }
       />
       {venueToRestore && (
         <Dialog

@@ -18,8 +18,16 @@ export function OpenReportList() {
       <PagedList
         query={query}
         getKey={(report) => report.id}
-        renderItem={(report) => <ReportCard report={report} onAction={(action) => setResolution({ report, action })} />}
-        empty={<EmptyState icon="flag-outline" title={t('queue.emptyTitle')} message={t('queue.emptyMessage')} />}
+        renderItem={(report) => (
+          <ReportCard report={report} onAction={(action) => setResolution({ report, action })} />
+        )}
+        empty={
+          <EmptyState
+            icon="flag-outline"
+            title={t('queue.emptyTitle')}
+            message={t('queue.emptyMessage')}
+          />
+        }
       />
       {resolution && <ResolutionDialog {...resolution} onClose={() => setResolution(null)} />}
     </>

@@ -28,19 +28,29 @@ export function ReportCard({ report, onAction }: ReportCardProps) {
   const { venue, postcode, previousName, previousPostcode } = report;
   const description = [
     report.details,
-    previousName && previousName !== venue.name && t('queue.nameChange', { previous: previousName, current: venue.name }),
-    previousPostcode && previousPostcode !== postcode && t('queue.postcodeChange', { previous: previousPostcode, current: postcode }),
+    previousName &&
+      previousName !== venue.name &&
+      t('queue.nameChange', { previous: previousName, current: venue.name }),
+    previousPostcode &&
+      previousPostcode !== postcode &&
+      t('queue.postcodeChange', { previous: previousPostcode, current: postcode }),
   ]
     .filter(Boolean)
     .join('\n');
 
   return (
     <Card className="gap-3">
-      <ModeratedVenueHeader venue={venue} postcode={postcode} timeText={t('queue.reportedAt', { time: formatRelativeTime(report.createdAt) })} />
+      <ModeratedVenueHeader
+        venue={venue}
+        postcode={postcode}
+        timeText={t('queue.reportedAt', { time: formatRelativeTime(report.createdAt) })}
+      />
       <View className="flex-row flex-wrap items-center gap-2">
         <StatusPill tone="accent" icon="flag-outline" label={t(`reasons.${report.reason}`)} />
         <RatingBadge rating={venue.rating} verifiedUntil={venue.verifiedUntil} />
-        {report.isHiddenByReviewer && <StatusPill icon="eye-off-outline" label={t('queue.hidden')} />}
+        {report.isHiddenByReviewer && (
+          <StatusPill icon="eye-off-outline" label={t('queue.hidden')} />
+        )}
       </View>
       {description ? (
         <Text color="textSecondary" selectable>

@@ -10,7 +10,13 @@ import { useReportForm } from '@/hooks/reports/useReportForm';
 import type { ReportRequest } from '@/lib/api/generated';
 
 const MAX_DETAILS_LENGTH = 1000;
-const REASONS = ['misleading_claims', 'closed', 'wrong_details', 'inappropriate', 'other'] as const satisfies ReportRequest['reason'][];
+const REASONS = [
+  'misleading_claims',
+  'closed',
+  'wrong_details',
+  'inappropriate',
+  'other',
+] as const satisfies ReportRequest['reason'][];
 
 /** The form outlives its sheet, so closing the sheet loses no text. */
 export function ReportVenueButton({ venueId }: { venueId: string }) {
@@ -20,13 +26,22 @@ export function ReportVenueButton({ venueId }: { venueId: string }) {
 
   return (
     <>
-      <Button label={t('reportVenue')} icon="flag-outline" variant="text" size="small" className="self-center" onPress={() => setIsOpen(true)} />
+      <Button
+        label={t('reportVenue')}
+        icon="flag-outline"
+        variant="text"
+        size="small"
+        className="self-center"
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={t('reportVenue')}
         description={t('form.description')}
-        footer={<Button label={t('form.send')} isLoading={isSending} onPress={() => void sendReport()} />}
+        footer={
+          <Button label={t('form.send')} isLoading={isSending} onPress={() => void sendReport()} />
+        }
       >
         <Controller
           control={control}

@@ -15,7 +15,11 @@ export interface Resolution {
   action: ReportAction;
 }
 
-export function ResolutionDialog({ report, action, onClose }: Resolution & { onClose: () => void }) {
+export function ResolutionDialog({
+  report,
+  action,
+  onClose,
+}: Resolution & { onClose: () => void }) {
   const { t } = useTranslation('reports');
   const form = useForm({ defaultValues: { reason: '' } });
   const mutation = useResolveReport();
@@ -30,7 +34,9 @@ export function ResolutionDialog({ report, action, onClose }: Resolution & { onC
         },
         // A toast would be hidden behind the dialog, so every failure appears under the field.
         onError: (error) =>
-          form.setError('reason', { message: getRefusal(error)?.fieldErrors?.reason ?? getErrorMessage(error) }),
+          form.setError('reason', {
+            message: getRefusal(error)?.fieldErrors?.reason ?? getErrorMessage(error),
+          }),
       },
     ),
   );
@@ -46,7 +52,13 @@ export function ResolutionDialog({ report, action, onClose }: Resolution & { onC
       onConfirm={() => void resolveReport()}
       onClose={onClose}
     >
-      <FormTextField control={form.control} name="reason" label={t('reasonLabel')} maxCharacters={MAX_REASON_LENGTH} multiline />
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label={t('reasonLabel')}
+        maxCharacters={MAX_REASON_LENGTH}
+        multiline
+      />
     </Dialog>
   );
 }

@@ -29,7 +29,8 @@ export function PagedList<Item>({ query, getKey, renderItem, empty }: PagedListP
 
   function renderFooter() {
     if (query.isFetchingNextPage) return <SkeletonList count={1} className="px-4 pt-3" />;
-    if (query.isFetchNextPageError) return <ErrorState error={query.error} onRetry={loadNextPage} />;
+    if (query.isFetchNextPageError)
+      return <ErrorState error={query.error} onRetry={loadNextPage} />;
     return null;
   }
 

@@ -18,7 +18,11 @@ export function ApplicantSummary({ review }: { review: ApplicationReview }) {
         photo={venue.coverPhoto}
         title={venue.name}
         subtitle={[venue.addressLine, venue.postcode].filter(Boolean).join(', ')}
-        onPress={venue.isAvailable ? () => navigation.navigate('VenueDetail', { venueId: venue.id }) : undefined}
+        onPress={
+          venue.isAvailable
+            ? () => navigation.navigate('VenueDetail', { venueId: venue.id })
+            : undefined
+        }
       >
         <Text variant="caption" color="textMuted">
           {t('queue.waitingFor', { time: formatRelativeTime(application.submittedAt) })}
@@ -35,7 +39,9 @@ export function ApplicantSummary({ review }: { review: ApplicationReview }) {
           message={previousDecision.comment ?? t('review.previous.noComment')}
         />
       )}
-      {venue.featureNote ? <Notice tone="neutral" title={t('review.featureNoteTitle')} message={venue.featureNote} /> : null}
+      {venue.featureNote ? (
+        <Notice tone="neutral" title={t('review.featureNoteTitle')} message={venue.featureNote} />
+      ) : null}
     </>
   );
 }

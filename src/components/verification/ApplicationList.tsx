@@ -15,7 +15,11 @@ export function ApplicationList({ state }: { state: QueuedApplication['state'] }
       getKey={(application) => application.id}
       renderItem={(application) => <ApplicationRow application={application} />}
       empty={
-        <EmptyState icon="file-tray-outline" title={t(`queue.empty.${state}.title`)} message={t(`queue.empty.${state}.message`)} />
+        <EmptyState
+          icon="file-tray-outline"
+          title={t(`queue.empty.${state}.title`)}
+          message={t(`queue.empty.${state}.message`)}
+        />
       }
     />
   );

@@ -36,7 +36,11 @@ export function CategoryFormCard({ control, category, index, uploadsRef }: Categ
   const categoryName = t(`common:categories.${category}`);
 
   return (
-    <InfoCard icon={CATEGORY_ICONS[category]} title={categoryName} subtitle={t(`common:categoryDescriptions.${category}`)}>
+    <InfoCard
+      icon={CATEGORY_ICONS[category]}
+      title={categoryName}
+      subtitle={t(`common:categoryDescriptions.${category}`)}
+    >
       <FormTextField
         control={control}
         name={`categories.${index}.note`}
@@ -45,7 +49,11 @@ export function CategoryFormCard({ control, category, index, uploadsRef }: Categ
         maxCharacters={MAX_NOTE_LENGTH}
         multiline
       />
-      <PhotoStrip uploads={uploads} label={t('form.photosLabel', { category: categoryName })} hint={t(`form.photoHints.${category}`)} />
+      <PhotoStrip
+        uploads={uploads}
+        label={t('form.photosLabel', { category: categoryName })}
+        hint={t(`form.photoHints.${category}`)}
+      />
       <RubricDisclosure />
     </InfoCard>
   );

@@ -7,7 +7,10 @@ import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Dialog } from '@/components/shared/Dialog';
-import { DiscardChangesGuard, type DiscardChangesGuardHandle } from '@/components/shared/DiscardChangesGuard';
+import {
+  DiscardChangesGuard,
+  type DiscardChangesGuardHandle,
+} from '@/components/shared/DiscardChangesGuard';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { FormTextField } from '@/components/shared/FormTextField';
 import { useDecisionForm } from '@/hooks/verification/useDecisionForm';

@@ -25,12 +25,21 @@ export function EvidenceStrip({ categoryName, photos }: EvidenceStripProps) {
   }
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4" contentContainerClassName="gap-2 px-4">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="-mx-4"
+        contentContainerClassName="gap-2 px-4"
+      >
         {photos.map((photo, index) => (
           <Pressable
             key={photo.id}
             role="button"
-            aria-label={t('evidence.photoLabel', { category: categoryName, position: index + 1, total: photos.length })}
+            aria-label={t('evidence.photoLabel', {
+              category: categoryName,
+              position: index + 1,
+              total: photos.length,
+            })}
             onPress={() => setViewerIndex(index)}
             className="active:opacity-70"
           >
@@ -38,7 +47,12 @@ export function EvidenceStrip({ categoryName, photos }: EvidenceStripProps) {
           </Pressable>
         ))}
       </ScrollView>
-      <PhotoViewer photos={photos} initialIndex={viewerIndex} isPrivate onClose={() => setViewerIndex(null)} />
+      <PhotoViewer
+        photos={photos}
+        initialIndex={viewerIndex}
+        isPrivate
+        onClose={() => setViewerIndex(null)}
+      />
     </>
   );
 }

@@ -9,5 +9,11 @@ export function ReviewerSignInGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation('verification');
   if (useIsSignedIn()) return children;
 
-  return <SignInPrompt icon="shield-checkmark-outline" title={t('reviewerSignIn.title')} message={t('reviewerSignIn.message')} />;
+  return (
+    <SignInPrompt
+      icon="shield-checkmark-outline"
+      title={t('reviewerSignIn.title')}
+      message={t('reviewerSignIn.message')}
+    />
+  );
 }

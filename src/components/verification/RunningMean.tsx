@@ -13,10 +13,19 @@ interface RunningMeanProps {
 export function RunningMean({ mean, scoredCount }: RunningMeanProps) {
   const { t } = useTranslation('verification');
   const counts = { count: scoredCount, total: CATEGORIES.length };
-  const label = mean === null ? t('review.notScored') : t('review.meanLabel', { mean: formatRating(mean), ...counts });
+  const label =
+    mean === null
+      ? t('review.notScored')
+      : t('review.meanLabel', { mean: formatRating(mean), ...counts });
 
   return (
-    <View accessible role="status" aria-label={label} aria-live="polite" className="min-w-14 items-center">
+    <View
+      accessible
+      role="status"
+      aria-label={label}
+      aria-live="polite"
+      className="min-w-14 items-center"
+    >
       <Text variant="title" color={mean === null ? 'textMuted' : 'primary'}>
         {mean === null ? '–' : formatRating(mean)}
       </Text>

@@ -19,7 +19,8 @@ export function ScoreSelector({ control, category }: ScoreSelectorProps) {
   const { field, fieldState } = useController({ control, name: `scores.${category}` });
   const selectedScore = RUBRIC_SCORES.find((score) => score === field.value);
   const label = t('review.scoreLabel', { category: t(`common:categories.${category}`) });
-  const hint = selectedScore === undefined ? t('review.notScored') : t(`common:rubric.${selectedScore}`);
+  const hint =
+    selectedScore === undefined ? t('review.notScored') : t(`common:rubric.${selectedScore}`);
 
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>

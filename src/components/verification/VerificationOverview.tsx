@@ -21,11 +21,16 @@ export function VerificationOverview({ verification }: { verification: VenueVeri
       <VerificationSummary verification={verification}>
         <VerificationTimeline verification={verification} />
       </VerificationSummary>
-      {revocation && <Notice tone="error" title={t('feedback.revocationTitle')} message={revocation.reason} />}
+      {revocation && (
+        <Notice tone="error" title={t('feedback.revocationTitle')} message={revocation.reason} />
+      )}
       {!revocation && application?.decidedAt ? <FeedbackCard application={application} /> : null}
       {topics.length > 0 && (
         <>
-          <SectionHeader title={t('feedback.guidesTitle')} description={t('feedback.guidesDescription')} />
+          <SectionHeader
+            title={t('feedback.guidesTitle')}
+            description={t('feedback.guidesDescription')}
+          />
           <TopicArticles topics={topics} />
         </>
       )}

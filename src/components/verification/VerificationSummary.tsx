@@ -7,7 +7,12 @@ import { InfoCard } from '@/components/shared/InfoCard';
 import { RatingBadge } from '@/components/shared/RatingBadge';
 import { Text } from '@/components/shared/Text';
 import type { VenueVerification } from '@/lib/api/generated';
-import { describeNextStep, describeTerm, getVerificationStatus, type VerificationStatus } from '@/lib/verificationStatus';
+import {
+  describeNextStep,
+  describeTerm,
+  getVerificationStatus,
+  type VerificationStatus,
+} from '@/lib/verificationStatus';
 import type { Tone } from '@/theme/tones';
 
 const STATUS_STYLES: Record<VerificationStatus, { icon: IconName; tone: Tone }> = {
@@ -26,12 +31,21 @@ interface VerificationSummaryProps {
   children?: ReactNode;
 }
 
-export function VerificationSummary({ verification, overline, children }: VerificationSummaryProps) {
+export function VerificationSummary({
+  verification,
+  overline,
+  children,
+}: VerificationSummaryProps) {
   const { t } = useTranslation('verification');
   const status = getVerificationStatus(verification);
 
   return (
-    <InfoCard {...STATUS_STYLES[status]} overline={overline} title={t(`status.${status}`)} subtitle={describeTerm(verification, t)}>
+    <InfoCard
+      {...STATUS_STYLES[status]}
+      overline={overline}
+      title={t(`status.${status}`)}
+      subtitle={describeTerm(verification, t)}
+    >
       <View className="gap-3">
         <RatingBadge rating={verification.rating} verifiedUntil={verification.verifiedUntil} />
         <Text color="textSecondary">{describeNextStep(verification, t)}</Text>

@@ -8,10 +8,19 @@ import { formatDate } from '@/lib/formatters';
 
 type Translate = TFunction<'verification'>;
 
-function listApplicationSteps({ submittedAt, openedAt, decision, decidedAt }: SubmittedApplication, t: Translate) {
-  const steps: TimelineStep[] = [{ title: t('timeline.submitted'), description: formatDate(submittedAt), state: 'done' }];
+function listApplicationSteps(
+  { submittedAt, openedAt, decision, decidedAt }: SubmittedApplication,
+  t: Translate,
+) {
+  const steps: TimelineStep[] = [
+    { title: t('timeline.submitted'), description: formatDate(submittedAt), state: 'done' },
+  ];
   if (openedAt) {
-    steps.push({ title: t('timeline.reviewStarted'), description: formatDate(openedAt), state: decidedAt ? 'done' : 'current' });
+    steps.push({
+      title: t('timeline.reviewStarted'),
+      description: formatDate(openedAt),
+      state: decidedAt ? 'done' : 'current',
+    });
   } else if (!decidedAt) {
     steps.push({ title: t('timeline.review'), state: 'upcoming' });
   }
@@ -24,7 +33,10 @@ function listApplicationSteps({ submittedAt, openedAt, decision, decidedAt }: Su
   return steps;
 }
 
-function listSteps({ state, application, revocation }: VenueVerification, t: Translate): TimelineStep[] {
+function listSteps(
+  { state, application, revocation }: VenueVerification,
+  t: Translate,
+): TimelineStep[] {
   if (state === 'none') {
     return [
       { title: t('timeline.evidence'), state: 'current' },
@@ -34,7 +46,11 @@ function listSteps({ state, application, revocation }: VenueVerification, t: Tra
   }
   const steps = application ? listApplicationSteps(application, t) : [];
   if (revocation) {
-    steps.push({ title: t('timeline.revoked'), description: formatDate(revocation.revokedAt), state: 'failed' });
+    steps.push({
+      title: t('timeline.revoked'),
+      description: formatDate(revocation.revokedAt),
+      state: 'failed',
+    });
   }
   return steps;
 }

@@ -1,6 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { resolveReportMutation, restoreHiddenVenueMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
+import {
+  resolveReportMutation,
+  restoreHiddenVenueMutation,
+} from '@/lib/api/generated/@tanstack/react-query.gen';
 
 /**
  * An action changes the venue in most lists, and a refusal can mean that another reviewer was first,

@@ -33,7 +33,11 @@ function toFormValues({ draft, application }: VenueVerification): ApplicationFor
 
 function toRequest({ categories, draftVersion }: ApplicationFormValues): ApplicationRequest {
   return {
-    categories: categories.map(({ key, note, photos }) => ({ key, note, photoIds: photos.map(({ id }) => id) })),
+    categories: categories.map(({ key, note, photos }) => ({
+      key,
+      note,
+      photoIds: photos.map(({ id }) => id),
+    })),
     draftVersion,
   };
 }
@@ -55,17 +59,25 @@ export function useApplicationForm(venueId: string, verification: VenueVerificat
 
   async function handleError(error: unknown) {
     showFormErrors(error, form);
-    const invalidIndex = CATEGORIES.findIndex((_, index) => form.getFieldState(`categories.${index}.note`).invalid);
+    const invalidIndex = CATEGORIES.findIndex(
+      (_, index) => form.getFieldState(`categories.${index}.note`).invalid,
+    );
     if (invalidIndex >= 0) form.setFocus(`categories.${invalidIndex}.note`);
 
     await queryClient.invalidateQueries({ queryKey });
     if (getRefusal(error)?.code === 'draft_changed') {
       // The refusal has told the user that trying again replaces the newer draft.
-      form.setValue('draftVersion', queryClient.getQueryData<VenueVerification>(queryKey)?.draft?.version ?? 0);
+      form.setValue(
+        'draftVersion',
+        queryClient.getQueryData<VenueVerification>(queryKey)?.draft?.version ?? 0,
+      );
     }
   }
 
-  const saving = useMutation({ ...saveVerificationDraftMutation(), onError: (error) => void handleError(error) });
+  const saving = useMutation({
+    ...saveVerificationDraftMutation(),
+    onError: (error) => void handleError(error),
+  });
   const submission = useMutation({
     ...submitVerificationApplicationMutation(),
     onError: (error) => void handleError(error),
@@ -93,6 +105,8 @@ export function useApplicationForm(venueId: string, verification: VenueVerificat
     isSaving: saving.isPending,
     isSubmitting: submission.isPending,
     saveDraft: form.handleSubmit(saveValues),
-    submitApplication: form.handleSubmit((values) => submission.mutate({ path, body: toRequest(values) })),
+    submitApplication: form.handleSubmit((values) =>
+      submission.mutate({ path, body: toRequest(values) }),
+    ),
   };
 }

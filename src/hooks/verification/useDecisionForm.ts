@@ -8,7 +8,13 @@ import type { DecisionRequest, SubmittedApplication } from '@/lib/api/generated'
 import { decideApplicationMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { showFormErrors } from '@/lib/api/showErrors';
 import { showSuccessToast } from '@/lib/toast';
-import { collectScores, LOW_RATING_THRESHOLD, omitUnscored, summarizeScores, type Scores } from '@/lib/verificationScores';
+import {
+  collectScores,
+  LOW_RATING_THRESHOLD,
+  omitUnscored,
+  summarizeScores,
+  type Scores,
+} from '@/lib/verificationScores';
 
 export type Decision = DecisionRequest['decision'];
 
@@ -50,7 +56,8 @@ export function useDecisionForm(application: SubmittedApplication, onDecided: ()
 
   function requestApproval({ scores }: DecisionFormValues) {
     const { mean, isComplete } = summarizeScores(scores);
-    if (isComplete && mean !== null && mean < LOW_RATING_THRESHOLD) setDecisionToConfirm('approved');
+    if (isComplete && mean !== null && mean < LOW_RATING_THRESHOLD)
+      setDecisionToConfirm('approved');
     else sendDecision('approved');
   }
 

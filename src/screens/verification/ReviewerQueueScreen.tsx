@@ -15,7 +15,13 @@ const QUEUE_STATES = ['submitted', 'under_review'] as const;
 export function ReviewerQueueScreen({ navigation }: RootScreenProps<'ReviewerQueue'>) {
   const { t } = useTranslation('verification');
   const [state, setState] = useState<QueuedApplication['state']>('submitted');
-  const reportsButton = <IconButton icon="flag-outline" label={t('queue.reports')} onPress={() => navigation.navigate('ReportQueue')} />;
+  const reportsButton = (
+    <IconButton
+      icon="flag-outline"
+      label={t('queue.reports')}
+      onPress={() => navigation.navigate('ReportQueue')}
+    />
+  );
 
   return (
     <Screen header={<Header variant="list" title={t('queue.title')} actions={reportsButton} />}>
