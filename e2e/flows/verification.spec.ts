@@ -15,8 +15,7 @@ const SECONDS_PAST_EXPIRY = 368 * 24 * 60 * 60;
 // Far from the demo venues, so that Discover lists the test's venue on its first page.
 const CARDIFF = { postcode: 'CF10 1EP', position: { lat: 51.478, lng: -3.177 } };
 
-const getVenueCard = (page: Page, name: string) =>
-  page.getByRole('button', { name: new RegExp(`^${name}`) });
+const getVenueCard = (page: Page, name: string) => page.getByRole('button', { name });
 
 test('acceptance check 9: an application, scored and approved, puts the badge in Discover', async ({
   server,

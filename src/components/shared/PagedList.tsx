@@ -1,18 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useBottomPadding } from '@/hooks/shared/useBottomPadding';
+import type { PagedQuery } from '@/hooks/shared/usePagedQuery';
 import { useRefreshControl } from '@/hooks/shared/useRefreshControl';
-import type { Page } from '@/lib/pagination';
 
 import { ErrorState } from './ErrorState';
 import { QueryView } from './QueryView';
 import { SkeletonList } from './SkeletonList';
 
 interface PagedListProps<Item> {
-  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>, unknown>;
+  query: PagedQuery<Item>;
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   empty: ReactElement;

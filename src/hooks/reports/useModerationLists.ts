@@ -1,15 +1,14 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-
-import {
-  listHiddenVenuesInfiniteOptions,
-  listOpenReportsInfiniteOptions,
-} from '@/lib/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGE_OPTIONS } from '@/lib/pagination';
+import { usePagedQuery } from '@/hooks/shared/usePagedQuery';
+import { listHiddenVenues, listOpenReports } from '@/lib/api/generated';
 
 export function useOpenReports() {
-  return useInfiniteQuery({ ...listOpenReportsInfiniteOptions(), ...CURSOR_PAGE_OPTIONS });
+  return usePagedQuery(['openReports'], (cursor, signal) =>
+    listOpenReports({ query: { cursor }, signal }),
+  );
 }
 
 export function useHiddenVenues() {
-  return useInfiniteQuery({ ...listHiddenVenuesInfiniteOptions(), ...CURSOR_PAGE_OPTIONS });
+  return usePagedQuery(['hiddenVenues'], (cursor, signal) =>
+    listHiddenVenues({ query: { cursor }, signal }),
+  );
 }

@@ -1,12 +1,10 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { usePagedQuery } from '@/hooks/shared/usePagedQuery';
+import { listPendingApplications, type QueuedApplication } from '@/lib/api/generated';
 
-import type { QueuedApplication } from '@/lib/api/generated';
-import { listPendingApplicationsInfiniteOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGE_OPTIONS } from '@/lib/pagination';
+export const APPLICATION_QUEUE_QUERY_KEY = ['applicationQueue'];
 
 export function useApplicationQueue(state: QueuedApplication['state']) {
-  return useInfiniteQuery({
-    ...listPendingApplicationsInfiniteOptions({ query: { state } }),
-    ...CURSOR_PAGE_OPTIONS,
-  });
+  return usePagedQuery([...APPLICATION_QUEUE_QUERY_KEY, state], (cursor, signal) =>
+    listPendingApplications({ query: { state, cursor }, signal }),
+  );
 }

@@ -1,8 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { openApplication } from '@/lib/api/generated';
-import { listPendingApplicationsInfiniteQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { useIsSignedIn } from '@/stores/session';
+
+import { APPLICATION_QUEUE_QUERY_KEY } from './useApplicationQueue';
 
 /** Loading an application opens it, which moves it to "In review" the first time. */
 export function useApplicationReview(applicationId: string) {
@@ -12,7 +13,7 @@ export function useApplicationReview(applicationId: string) {
     enabled: useIsSignedIn(),
     queryFn: async ({ signal }) => {
       const { data } = await openApplication({ path: { applicationId }, signal });
-      void queryClient.invalidateQueries({ queryKey: listPendingApplicationsInfiniteQueryKey() });
+      void queryClient.invalidateQueries({ queryKey: APPLICATION_QUEUE_QUERY_KEY });
       return data;
     },
   });
