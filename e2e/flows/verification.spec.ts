@@ -13,7 +13,7 @@ const BADGE_LABEL = 'Verified, rated 4.0 out of 5';
 const SECONDS_PAST_EXPIRY = 368 * 24 * 60 * 60;
 
 // Far from the demo venues, so that Discover lists the test's venue on its first page.
-const CARDIFF = { postcode: 'CF10 1EP', position: { lat: 51.478, lng: -3.177 } };
+const CARDIFF = { postcode: 'CF10 5AN', position: { lat: 51.464, lng: -3.163 } };
 
 const getVenueCard = (page: Page, name: string) => page.getByRole('button', { name });
 

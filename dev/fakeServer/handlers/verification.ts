@@ -26,8 +26,9 @@ export function registerVerificationHandlers({ router, state }: HandlerContext) 
 
   /** Returns the stored object, so that a test can set any state on it. */
   function getVerification(venueId: string): Api.VenueVerification {
-    const { rating, verifiedUntil } = state.getVenue(venueId);
+    const { name, rating, verifiedUntil } = state.getVenue(venueId);
     const verification = verificationsByVenueId.get(venueId) ?? {
+      venueName: name,
       state: verifiedUntil ? 'verified' : 'none',
       rating,
       verifiedUntil,

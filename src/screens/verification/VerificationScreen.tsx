@@ -9,7 +9,6 @@ import { SkeletonList } from '@/components/shared/SkeletonList';
 import { ApplicationForm } from '@/components/verification/ApplicationForm';
 import { EvidenceCard } from '@/components/verification/EvidenceCard';
 import { VerificationOverview } from '@/components/verification/VerificationOverview';
-import { useManagedVenue } from '@/hooks/venueManagement/useManagedVenue';
 import { useVenueVerification } from '@/hooks/verification/useVenueVerification';
 import type { RootScreenProps } from '@/lib/routeParams';
 import { canEditDraft } from '@/lib/verificationStatus';
@@ -20,7 +19,7 @@ export function VerificationScreen({ route }: RootScreenProps<'Verification'>) {
   const { venueId } = route.params;
   const isSignedIn = useIsSignedIn();
   const query = useVenueVerification(venueId);
-  const header = <Header title={t('title')} subtitle={useManagedVenue(venueId).data?.name} />;
+  const header = <Header title={t('title')} subtitle={query.data?.venueName} />;
 
   if (!isSignedIn) {
     return (

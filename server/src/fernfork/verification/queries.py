@@ -39,6 +39,7 @@ async def load_venue_verification(session: AsyncSession, venue: Venue, now: date
     eligibility = compute_eligibility(venue, history, now)
     has_badge = is_verified(venue.verified_until, now)
     return VenueVerification(
+        venue_name=venue.name,
         state=get_verification_state(venue, now),
         rating=venue.rating if has_badge else None,
         verified_until=venue.verified_until if has_badge else None,

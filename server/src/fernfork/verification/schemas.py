@@ -86,6 +86,7 @@ class RevocationDetail(Schema):
 
 
 class VenueVerification(Schema):
+    venue_name: str
     state: VerificationState
     rating: float | None = Field(description="Null unless the venue is verified now")
     verified_until: date | None = Field(description="Null unless the venue is verified now")
