@@ -1,0 +1,81 @@
+import asyncio
+
+import pytest
+from sqlalchemy import func, select, text
+
+from fernfork.core.database import Base
+from fernfork.venues.models import VenueMember
+from tests.factories.base import add_member, create_user, create_venue
+from tests.factories.photos import create_stored_photo, list_stored_photo_ids
+
+USER_FOREIGN_KEYS = [
+    foreign_key
+    for table in Base.metadata.sorted_tables
+    for foreign_key in table.foreign_keys
+    if foreign_key.target_fullname == "app_user.id"
+]
+
+
+async def list_tables_containing(session, value):
+    return [
+        table.name
+        for table in Base.metadata.sorted_tables
+        if await session.scalar(
+            text(f'SELECT count(*) FROM "{table.name}" AS entry WHERE strpos(entry::text, :value) > 0'),
+            {"value": value},
+        )
+    ]
+
+
+def test_every_reference_to_a_user_is_deleted_or_cleared_with_the_user():
+    assert {str(key.parent) for key in USER_FOREIGN_KEYS if key.ondelete not in ("CASCADE", "SET NULL")} == set()
+
+
+@pytest.mark.parametrize("attribute", ["id", "email", "display_name"])
+async def test_no_row_refers_to_a_deleted_user(client, session, sign_in, sign_in_page, active_user, attribute):
+    value = str(getattr(active_user, attribute))
+    await sign_in_page.get_authorization_code(active_user.email)
+    await sign_in_page.submit_email(active_user.email)
+    assert await list_tables_containing(session, value) != []
+
+    await client.delete("/v1/me", headers=await sign_in(active_user))
+
+    assert await list_tables_containing(session, value) == []
+
+
+async def test_only_the_files_of_a_venue_remain(client, session, settings, sign_in, active_user):
+    venue_photo = await create_stored_photo(session, settings, active_user, is_attached=True)
+
+    await client.delete("/v1/me", headers=await sign_in(active_user))
+
+    assert set(list_stored_photo_ids(settings)) == {venue_photo.id}
+
+
+async def test_every_token_of_a_deleted_user_is_refused(client, sign_in, active_user):
+    phone_headers, tablet_headers = await sign_in(active_user), await sign_in(active_user)
+
+    await client.delete("/v1/me", headers=phone_headers)
+
+    assert (await client.get("/v1/me", headers=phone_headers)).status_code == 401
+    assert (await client.get("/v1/me", headers=tablet_headers)).status_code == 401
+
+
+async def test_the_last_owner_of_a_venue_is_refused_and_loses_nothing(client, session, settings, sign_in, active_user):
+    await create_venue(session, active_user)
+    headers = await sign_in(active_user)
+
+    response = await client.delete("/v1/me", headers=headers)
+
+    assert (response.status_code, response.json()["code"]) == (409, "last_owner")
+    assert len(list_stored_photo_ids(settings)) == 2
+
+
+async def test_two_owners_deleting_at_once_leave_the_venue_one_owner(client, session, sign_in):
+    owners = [await create_user(session), await create_user(session)]
+    await add_member(session, await create_venue(session, owners[0]), owners[1])
+    all_headers = [await sign_in(owner) for owner in owners]
+
+    responses = await asyncio.gather(*(client.delete("/v1/me", headers=headers) for headers in all_headers))
+
+    assert sorted(response.status_code for response in responses) == [204, 409]
+    assert await session.scalar(select(func.count()).select_from(VenueMember)) == 1
