@@ -8,7 +8,11 @@ test('a profile update keeps the fields that it omits', async ({ server }) => {
   await updateProfile({ client, body: { homePostcode: 'SW1A 1AA' } });
 
   const { data } = await getProfile({ client });
-  expect(data).toMatchObject({ displayName: 'Sam', homeLocation: { label: 'SW1A 1AA' }, roles: ['diner'] });
+  expect(data).toMatchObject({
+    displayName: 'Sam',
+    homeLocation: { label: 'SW1A 1AA' },
+    roles: ['diner'],
+  });
 });
 
 test('a token is refused with 401 after sign-out', async ({ server }) => {

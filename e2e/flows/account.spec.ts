@@ -38,5 +38,7 @@ test('deleting an account signs the app out and revokes its token', async ({ ser
 
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Make Fernfork yours' })).toBeVisible();
-  await expect(getProfile({ client: user.client })).rejects.toMatchObject({ response: { status: 401 } });
+  await expect(getProfile({ client: user.client })).rejects.toMatchObject({
+    response: { status: 401 },
+  });
 });

@@ -25,7 +25,9 @@ test('profile setup', async ({ server, openApp }) => {
 });
 
 test('a diner’s profile and deletion', async ({ server, openApp }) => {
-  const page = await openApp('/profile', { user: await server.createUser({ email: 'diner@example.org' }) });
+  const page = await openApp('/profile', {
+    user: await server.createUser({ email: 'diner@example.org' }),
+  });
   await page.getByText('Priya Shah').waitFor();
   await captureScreen(page, 'account-profile');
 
@@ -36,13 +38,17 @@ test('a diner’s profile and deletion', async ({ server, openApp }) => {
 });
 
 test('a reviewer’s profile', async ({ server, openApp }) => {
-  const page = await openApp('/profile', { user: await server.createUser({ email: 'reviewer@example.org' }) });
+  const page = await openApp('/profile', {
+    user: await server.createUser({ email: 'reviewer@example.org' }),
+  });
   await page.getByText('Reviewer queue').waitFor();
   await captureScreen(page, 'account-profile-reviewer', { height: 1050 });
 });
 
 test('deletion blocked by venues', async ({ server, openApp }) => {
-  const page = await openApp('/profile/delete', { user: await server.createUser({ email: 'manager@example.org' }) });
+  const page = await openApp('/profile/delete', {
+    user: await server.createUser({ email: 'manager@example.org' }),
+  });
   await page.getByText('Transfer or delete your venues first').waitFor();
   await captureScreen(page, 'account-delete-blocked');
 });

@@ -15,7 +15,10 @@ async function listMail(recipient: string): Promise<InboxMessage[]> {
 }
 
 /** Runs `action`, and returns the next mail that the worker sends to `recipient` over SMTP. */
-export async function waitForMail(recipient: string, action: () => Promise<unknown>): Promise<InboxMessage> {
+export async function waitForMail(
+  recipient: string,
+  action: () => Promise<unknown>,
+): Promise<InboxMessage> {
   const previousCount = (await listMail(recipient)).length;
   await action();
   await expect.poll(async () => (await listMail(recipient)).length).toBeGreaterThan(previousCount);

@@ -28,7 +28,11 @@ export function extractCode({ text }: InboxMessage): string {
 }
 
 /** Signs in on the hosted page that `action` opens, with the code from the real mail. */
-export async function signInThroughPage(page: Page, action: () => Promise<unknown>, email: string): Promise<void> {
+export async function signInThroughPage(
+  page: Page,
+  action: () => Promise<unknown>,
+  email: string,
+): Promise<void> {
   const signInPage = await openSignInPage(page, action);
   await submitCode(signInPage, extractCode(await requestCode(signInPage, email)));
 }

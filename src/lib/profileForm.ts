@@ -23,8 +23,16 @@ export const profileFormSchema = z.object({
 
 export type ProfileFormValues = z.infer<typeof profileFormSchema>;
 
-export function toProfileFormValues({ displayName, homePostcode, photo }: UserProfile): ProfileFormValues {
-  return { displayName: displayName ?? '', homePostcode: homePostcode ?? '', photos: photo ? [photo] : [] };
+export function toProfileFormValues({
+  displayName,
+  homePostcode,
+  photo,
+}: UserProfile): ProfileFormValues {
+  return {
+    displayName: displayName ?? '',
+    homePostcode: homePostcode ?? '',
+    photos: photo ? [photo] : [],
+  };
 }
 
 export function toProfileUpdate({ photos, ...fields }: ProfileFormValues): ProfileUpdateRequest {

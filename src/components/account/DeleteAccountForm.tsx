@@ -31,7 +31,10 @@ export function DeleteAccountForm({ header, email }: DeleteAccountFormProps) {
   const deleteAccount = () =>
     deletion.mutate(
       {},
-      { onError: () => void blockingVenuesQuery.refetch(), onSettled: () => setIsDialogOpen(false) },
+      {
+        onError: () => void blockingVenuesQuery.refetch(),
+        onSettled: () => setIsDialogOpen(false),
+      },
     );
 
   const footer = (

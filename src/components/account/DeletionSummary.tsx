@@ -14,7 +14,12 @@ export function DeletionSummary() {
   const { rewardCount } = useStampCardCounts();
 
   return (
-    <InfoCard icon="trash-outline" tone="error" title={t('deletion.summaryTitle')} subtitle={t('deletion.permanent')}>
+    <InfoCard
+      icon="trash-outline"
+      tone="error"
+      title={t('deletion.summaryTitle')}
+      subtitle={t('deletion.permanent')}
+    >
       <View className="gap-2">
         {DELETED_ITEMS.map((name) => (
           <View key={name} className="flex-row gap-2">
@@ -23,7 +28,9 @@ export function DeletionSummary() {
           </View>
         ))}
       </View>
-      {rewardCount > 0 && <Notice icon="gift-outline" message={t('deletion.rewards', { count: rewardCount })} />}
+      {rewardCount > 0 && (
+        <Notice icon="gift-outline" message={t('deletion.rewards', { count: rewardCount })} />
+      )}
       <Text color="textMuted">{t('deletion.retained')}</Text>
     </InfoCard>
   );

@@ -16,7 +16,11 @@ export function DownloadDataRow() {
       tone="neutral"
       title={t('download.title')}
       subtitle={t('download.hint')}
-      trailing={isPending ? <ActivityIndicator aria-label={t('download.preparing')} color={colors.primary} /> : undefined}
+      trailing={
+        isPending ? (
+          <ActivityIndicator aria-label={t('download.preparing')} color={colors.primary} />
+        ) : undefined
+      }
       onPress={isPending ? undefined : downloadData}
     />
   );

@@ -3,7 +3,10 @@ import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/shared/Button';
-import { DiscardChangesGuard, type DiscardChangesGuardHandle } from '@/components/shared/DiscardChangesGuard';
+import {
+  DiscardChangesGuard,
+  type DiscardChangesGuardHandle,
+} from '@/components/shared/DiscardChangesGuard';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
@@ -35,12 +38,22 @@ export function EditProfileForm({ header, profile }: EditProfileFormProps) {
     <FormScreen
       header={header}
       actions={
-        <Button label={t('common:actions.save')} isLoading={isSaving} onPress={saveAndClose} className="flex-1" />
+        <Button
+          label={t('common:actions.save')}
+          isLoading={isSaving}
+          onPress={saveAndClose}
+          className="flex-1"
+        />
       }
     >
       <ProfileFields control={control} uploads={uploads} />
       <ListGroup>
-        <ListRow icon="mail-outline" tone="neutral" title={t('edit.email')} subtitle={profile.email} />
+        <ListRow
+          icon="mail-outline"
+          tone="neutral"
+          title={t('edit.email')}
+          subtitle={profile.email}
+        />
       </ListGroup>
       <DiscardChangesGuard ref={guardRef} hasChanges={hasChanges} />
     </FormScreen>

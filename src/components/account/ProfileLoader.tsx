@@ -30,7 +30,11 @@ export function ProfileLoader({ header, children }: ProfileLoaderProps) {
           {children}
         </QueryView>
       ) : (
-        <SignInPrompt icon="person-outline" title={t('signedOut.title')} message={t('signedOut.message')} />
+        <SignInPrompt
+          icon="person-outline"
+          title={t('signedOut.title')}
+          message={t('signedOut.message')}
+        />
       )}
     </ScrollScreen>
   );

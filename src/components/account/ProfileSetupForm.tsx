@@ -22,7 +22,12 @@ export function ProfileSetupForm({ header, profile }: ProfileSetupFormProps) {
     <FormScreen
       header={header}
       actions={
-        <Button label={t('common:actions.continue')} isLoading={isSaving} onPress={saveProfile} className="flex-1" />
+        <Button
+          label={t('common:actions.continue')}
+          isLoading={isSaving}
+          onPress={saveProfile}
+          className="flex-1"
+        />
       }
     >
       <Text variant="bodyLarge" color="textSecondary" className="text-center">

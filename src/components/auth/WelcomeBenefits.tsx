@@ -21,7 +21,9 @@ export function WelcomeBenefits({ isCompact }: WelcomeBenefitsProps) {
     <View key={name} className="flex-row items-center gap-3">
       <IconTile icon={icon} tone={tone} size={isCompact ? 'small' : 'medium'} />
       <View className="flex-1">
-        <Text variant={isCompact ? 'label' : 'subheading'}>{t(`welcome.benefits.${name}.title`)}</Text>
+        <Text variant={isCompact ? 'label' : 'subheading'}>
+          {t(`welcome.benefits.${name}.title`)}
+        </Text>
         <Text variant={isCompact ? 'caption' : 'body'} color="textMuted">
           {t(`welcome.benefits.${name}.message`)}
         </Text>

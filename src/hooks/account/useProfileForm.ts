@@ -4,14 +4,20 @@ import { useController, useForm } from 'react-hook-form';
 
 import { usePhotoUploads } from '@/hooks/photos/usePhotoUploads';
 import type { UserProfile } from '@/lib/api/generated';
-import { getProfileQueryKey, updateProfileMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
+import {
+  getProfileQueryKey,
+  updateProfileMutation,
+} from '@/lib/api/generated/@tanstack/react-query.gen';
 import { showFormErrors } from '@/lib/api/showErrors';
 import { confirmUploadsFinished } from '@/lib/photoUploads';
 import { profileFormSchema, toProfileFormValues, toProfileUpdate } from '@/lib/profileForm';
 
 export function useProfileForm(profile: UserProfile) {
   const queryClient = useQueryClient();
-  const form = useForm({ resolver: zodResolver(profileFormSchema), defaultValues: toProfileFormValues(profile) });
+  const form = useForm({
+    resolver: zodResolver(profileFormSchema),
+    defaultValues: toProfileFormValues(profile),
+  });
   const { field: photosField } = useController({ control: form.control, name: 'photos' });
   const uploads = usePhotoUploads({
     purpose: 'profile',
@@ -32,7 +38,9 @@ export function useProfileForm(profile: UserProfile) {
 
   function saveProfile(onSuccess?: () => void): void {
     if (!confirmUploadsFinished(uploads)) return;
-    void form.handleSubmit((values) => mutation.mutate({ body: toProfileUpdate(values) }, { onSuccess }))();
+    void form.handleSubmit((values) =>
+      mutation.mutate({ body: toProfileUpdate(values) }, { onSuccess }),
+    )();
   }
 
   return {

@@ -7,7 +7,11 @@ import { Stack } from '../Stack';
 
 export const accountRoutes = (
   <>
-    <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} options={{ gestureEnabled: false }} />
+    <Stack.Screen
+      name="ProfileSetup"
+      component={ProfileSetupScreen}
+      options={{ gestureEnabled: false }}
+    />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
     <Stack.Screen name="About" component={AboutScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

@@ -17,7 +17,14 @@ const LEGAL_LINKS = [
   { page: 'terms', icon: 'document-text-outline' },
   { page: 'deletion', icon: 'person-remove-outline' },
 ] as const;
-const ATTRIBUTIONS = ['ordnanceSurvey', 'royalMail', 'statistics', 'towns', 'fonts', 'icons'] as const;
+const ATTRIBUTIONS = [
+  'ordnanceSurvey',
+  'royalMail',
+  'statistics',
+  'towns',
+  'fonts',
+  'icons',
+] as const;
 
 export function AboutScreen() {
   const { t } = useTranslation(['account', 'auth']);
@@ -39,7 +46,13 @@ export function AboutScreen() {
       </Card>
       <ListGroup>
         {LEGAL_LINKS.map(({ page, icon }) => (
-          <ListRow key={page} role="link" icon={icon} title={t(`auth:legal.${page}`)} onPress={() => openLegalPage(page)} />
+          <ListRow
+            key={page}
+            role="link"
+            icon={icon}
+            title={t(`auth:legal.${page}`)}
+            onPress={() => openLegalPage(page)}
+          />
         ))}
       </ListGroup>
       <InfoCard icon="map-outline" title={t('about.attributionsTitle')}>

@@ -9,6 +9,8 @@ export function DeleteAccountScreen() {
   const header = <Header title={t('deletion.title')} />;
 
   return (
-    <ProfileLoader header={header}>{({ email }) => <DeleteAccountForm header={header} email={email} />}</ProfileLoader>
+    <ProfileLoader header={header}>
+      {({ email }) => <DeleteAccountForm header={header} email={email} />}
+    </ProfileLoader>
   );
 }

@@ -9,6 +9,8 @@ export function EditProfileScreen() {
   const header = <Header title={t('edit.title')} />;
 
   return (
-    <ProfileLoader header={header}>{(profile) => <EditProfileForm header={header} profile={profile} />}</ProfileLoader>
+    <ProfileLoader header={header}>
+      {(profile) => <EditProfileForm header={header} profile={profile} />}
+    </ProfileLoader>
   );
 }

@@ -23,12 +23,15 @@ async function enterDisplayName(displayName: string) {
 test.each([
   { isReviewer: false, expectedTools: ['Manage my venue'] },
   { isReviewer: true, expectedTools: ['Manage my venue', 'Guidance hub', 'Reviewer queue'] },
-])('offers $expectedTools when isReviewer is $isReviewer', async ({ isReviewer, expectedTools }) => {
-  await openProfile({ isReviewer });
+])(
+  'offers $expectedTools when isReviewer is $isReviewer',
+  async ({ isReviewer, expectedTools }) => {
+    await openProfile({ isReviewer });
 
-  const tools = ['Manage my venue', 'Guidance hub', 'Reviewer queue'];
-  expect(tools.filter((title) => screen.queryByText(title))).toEqual(expectedTools);
-});
+    const tools = ['Manage my venue', 'Guidance hub', 'Reviewer queue'];
+    expect(tools.filter((title) => screen.queryByText(title))).toEqual(expectedTools);
+  },
+);
 
 test('offers the guidance hub on return, once the user owns a venue', async () => {
   const { server, user } = await openProfile();
@@ -97,7 +100,9 @@ test('hands the downloaded data to the share sheet', async () => {
   await pressButton(/^Download my data/);
 
   await waitFor(() =>
-    expect(services.sharing.shareJsonFile).toHaveBeenCalledWith('fernfork-data.json', { favourites: [] }),
+    expect(services.sharing.shareJsonFile).toHaveBeenCalledWith('fernfork-data.json', {
+      favourites: [],
+    }),
   );
 });
 
@@ -114,10 +119,15 @@ describe('deletion', () => {
 
   test('keeps the user signed in when the server refuses', async () => {
     const { server, services, user } = await openProfile();
-    server.refuseRequests('DELETE', '/v1/me', 409, { code: 'last_owner', message: 'Transfer first.' });
+    server.refuseRequests('DELETE', '/v1/me', 409, {
+      code: 'last_owner',
+      message: 'Transfer first.',
+    });
 
     await pressButton('Delete account');
-    await waitFor(() => expect(screen.getByRole('button', { name: 'Delete my account' })).toBeEnabled());
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Delete my account' })).toBeEnabled(),
+    );
     await pressButton('Delete my account');
     await pressButton('Delete permanently');
 

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountLinks } from '@/components/account/AccountLinks';
@@ -19,12 +20,20 @@ export function ProfileScreen() {
   const navigation = useNavigation();
   const isSignedIn = useIsSignedIn();
   const query = useProfileQuery();
+  const { refetch } = query;
+
+  // Roles change on other screens, for example when the user creates or leaves a venue.
+  useFocusEffect(
+    useCallback(() => {
+      if (isSignedIn) void refetch({ cancelRefetch: false });
+    }, [isSignedIn, refetch]),
+  );
 
   return (
     <ScrollScreen
       header={<Header variant="tab" title={t('profile.title')} />}
       hasTabBar
-      onRefresh={isSignedIn ? query.refetch : undefined}
+      onRefresh={isSignedIn ? refetch : undefined}
     >
       {isSignedIn ? (
         <QueryView query={query}>
@@ -39,7 +48,11 @@ export function ProfileScreen() {
       ) : (
         <>
           <Card padding="none">
-            <SignInPrompt icon="person-outline" title={t('signedOut.title')} message={t('signedOut.message')} />
+            <SignInPrompt
+              icon="person-outline"
+              title={t('signedOut.title')}
+              message={t('signedOut.message')}
+            />
           </Card>
           <ToolLinks roles={[]} />
         </>

@@ -36,13 +36,20 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
       <ScrollView bounces={false} contentContainerClassName="grow">
         <WelcomeHero isCompact={isCompact} />
         <View
-          className={clsx('-mt-6 rounded-t-sheet bg-surface px-5', isCompact ? 'gap-3 pt-5' : 'gap-5 pt-8')}
+          className={clsx(
+            '-mt-6 rounded-t-sheet bg-surface px-5',
+            isCompact ? 'gap-3 pt-5' : 'gap-5 pt-8',
+          )}
           style={{ paddingBottom: Math.max(bottom, spacing[2]) }}
         >
           <Text role="heading" variant={isCompact ? 'title' : 'display'} className="text-center">
             {t('welcome.title')}
           </Text>
-          {hasSessionExpired ? <Notice message={t('welcome.expired')} /> : <WelcomeBenefits isCompact={isCompact} />}
+          {hasSessionExpired ? (
+            <Notice message={t('welcome.expired')} />
+          ) : (
+            <WelcomeBenefits isCompact={isCompact} />
+          )}
           <View className="gap-2 pt-2">
             <Button label={t('signIn')} isLoading={isSigningIn} onPress={() => void signIn()} />
             <Button label={t('welcome.browse')} variant="neutral" onPress={browseSignedOut} />

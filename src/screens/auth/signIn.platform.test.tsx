@@ -20,7 +20,8 @@ async function createFixture(userValues: Partial<FakeUser> = {}) {
     approveInBrowser: (account = user) =>
       openAuthSession.mockImplementation(async (url) => server.auth.approveSignIn(url, account)),
     /** Returns the link for the page that the app opened last. */
-    createReturnLink: () => server.auth.approveSignIn(openAuthSession.mock.lastCall?.[0] ?? '', user),
+    createReturnLink: () =>
+      server.auth.approveSignIn(openAuthSession.mock.lastCall?.[0] ?? '', user),
     countExchanges: () => server.getRequests('POST', '/oauth/token').length,
   };
 }
@@ -97,7 +98,9 @@ describe('the return link', () => {
 
   test('is ignored when its state belongs to another request', async () => {
     const { server, services, countExchanges } = await createFixture();
-    services.authBrowser.openAuthSession.mockResolvedValue('fernfork://sign-in?code=abc&state=other');
+    services.authBrowser.openAuthSession.mockResolvedValue(
+      'fernfork://sign-in?code=abc&state=other',
+    );
     await renderApp(server, { services, path: '/profile' });
 
     await pressButton('Sign in');
@@ -140,7 +143,9 @@ describe('profile setup', () => {
     await userEvent.paste(await screen.findByLabelText('Display name'), 'Nia');
     await pressButton('Continue');
 
-    expect(await screen.findByRole('button', { name: 'Remove Moss from favourites' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Remove Moss from favourites' }),
+    ).toBeOnTheScreen();
     await waitFor(() => expect(server.favourites.listFavourites(user.id)).toHaveLength(1));
   });
 
@@ -177,7 +182,9 @@ describe('an expired session with a queued favourite', () => {
     await pressButton('Sign in');
 
     await waitFor(() => expect(server.favourites.listFavourites(user.id)).toHaveLength(1));
-    expect(await screen.findByRole('button', { name: 'Remove Moss from favourites' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Remove Moss from favourites' }),
+    ).toBeOnTheScreen();
   });
 
   test('discards the favourite and the open screens for another user', async () => {
