@@ -1,8 +1,8 @@
 import '@/lib/i18n';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 import { FakeWebSocket } from './FakeWebSocket';
 import { resetStores } from './resettableStores';
@@ -11,9 +11,10 @@ import { stopTestServers } from './testServer';
 Object.assign(globalThis, { WebSocket: FakeWebSocket });
 
 configure({ asyncUtilTimeout: 20_000 });
-notifyManager.setNotifyFunction((notifyObservers) => act(notifyObservers));
 
 beforeEach(async () => {
+  // Responses arrive over a real socket, so state also changes outside act(). Tests await the result.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   resetStores();
   onlineManager.setOnline(true);
   await AsyncStorage.clear();

@@ -58,6 +58,16 @@ describe('getErrorMessage', () => {
     expect(await listFavourites().catch(getErrorMessage)).toBe('Not now.');
   });
 
+  test('prefers a field error to the technical message of a validation refusal', async () => {
+    server.refuseRequests('GET', '/v1/me/favourites', 422, {
+      code: 'invalid_input',
+      message: 'name must have at most 80 characters, got 81',
+      fieldErrors: { name: 'Use up to 80 characters.' },
+    });
+
+    expect(await listFavourites().catch(getErrorMessage)).toBe('Use up to 80 characters.');
+  });
+
   test('names a timeout', async () => {
     server.router.addRoute('GET', '/v1/me/favourites', () => new Promise(() => {}));
 

@@ -38,5 +38,8 @@ export function getErrorMessage(error: unknown): string {
   if (isNetworkError(error)) {
     return i18n.t(onlineManager.isOnline() ? 'app:errors.unreachable' : 'app:errors.offline');
   }
-  return getRefusal(error)?.message ?? i18n.t('app:errors.unexpected');
+  const refusal = getRefusal(error);
+  // The `message` of a validation refusal names parameters. Its field errors are in the user's words.
+  const [fieldMessage] = Object.values(refusal?.fieldErrors ?? {});
+  return fieldMessage ?? refusal?.message ?? i18n.t('app:errors.unexpected');
 }

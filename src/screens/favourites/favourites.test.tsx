@@ -43,8 +43,8 @@ async function waitForEmptyQueue() {
   await waitFor(() => expect(usePendingFavouritesStore.getState().changes).toEqual([]));
 }
 
-function startSession({ id, accessToken }: FakeUser) {
-  act(() => useSessionStore.getState().startSession({ userId: id, accessToken }));
+async function startSession({ id, accessToken }: FakeUser) {
+  await act(async () => useSessionStore.getState().startSession({ userId: id, accessToken }));
 }
 
 test('toggling a heart re-renders only its own card', async () => {
@@ -144,13 +144,13 @@ describe('a favourite queued when the token expires', () => {
     await screen.findByText('Moss');
     await app.setOnline(false);
     await saveVenue('Moss');
-    user.accessToken = 'replacement-token';
+    server.auth.expireSession(user);
     await app.setOnline(true);
     await waitFor(() => expect(useSessionStore.getState().status).toBe('signedOut'));
   });
 
   test('syncs when the same user signs in again', async () => {
-    startSession(user);
+    await startSession(user);
 
     await waitFor(() => expect(listSavedNames(user)).toEqual(['Moss']));
   });
@@ -158,7 +158,7 @@ describe('a favourite queued when the token expires', () => {
   test('is discarded when another user signs in', async () => {
     const otherUser = server.state.createUser();
 
-    startSession(otherUser);
+    await startSession(otherUser);
 
     await waitForEmptyQueue();
     expect(listSavedNames(otherUser)).toEqual([]);
