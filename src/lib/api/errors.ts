@@ -40,6 +40,7 @@ export function getErrorMessage(error: unknown): string {
   }
   const refusal = getRefusal(error);
   // The `message` of a validation refusal names parameters. Its field errors are in the user's words.
-  const [fieldMessage] = Object.values(refusal?.fieldErrors ?? {});
+  const [fieldMessage] =
+    refusal?.code === 'invalid_input' ? Object.values(refusal.fieldErrors ?? {}) : [];
   return fieldMessage ?? refusal?.message ?? i18n.t('app:errors.unexpected');
 }
