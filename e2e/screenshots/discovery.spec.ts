@@ -27,7 +27,7 @@ test('Discover list, filters and map', async ({ openApp }) => {
   await captureScreen(page, 'discover-filter');
   await page.getByRole('radio', { name: 'Restaurant' }).click();
 
-  await page.getByRole('tab', { name: 'Map' }).click();
+  await page.getByRole('button', { name: 'Map' }).click();
   await page.getByRole('button', { name: /The Green Table/ }).click();
   await captureScreen(page, 'discover-map');
 });

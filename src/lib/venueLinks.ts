@@ -3,11 +3,11 @@ import { Platform } from 'react-native';
 import type { VenueDetail } from './api/generated';
 
 /** Returns "1 High Street, SW1A 1AA", or an empty string for a draft without an address. */
-export function formatAddress({
-  addressLine,
-  postcode,
-}: Pick<VenueDetail, 'addressLine' | 'postcode'>): string {
-  return [addressLine, postcode].filter(Boolean).join(', ');
+export function formatAddress(
+  { addressLine, postcode }: Pick<VenueDetail, 'addressLine' | 'postcode'>,
+  separator = ', ',
+): string {
+  return [addressLine, postcode].filter(Boolean).join(separator);
 }
 
 /** The destination is the address text, because a venue's coordinates are only its postcode's centre. */

@@ -38,6 +38,6 @@ export interface VenueSearch {
   nameQuery: string;
 }
 
-export function hasActiveFilters(filters: VenueFilters): boolean {
-  return Object.values(filters).some((value) => value !== undefined);
+export function countActiveFilters(filters: VenueFilters): number {
+  return Object.values(filters).filter((value) => value !== undefined).length;
 }

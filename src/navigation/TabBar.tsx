@@ -1,10 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/shared/Icon';
 import { spacing } from '@/theme/dimensions';
 import { useShadows } from '@/theme/shadows';
+import { useThemeColors } from '@/theme/useThemeColors';
 
 import { TabBarItem } from './TabBarItem';
 
@@ -14,6 +16,7 @@ interface TabBarProps extends BottomTabBarProps {
 
 export function TabBar({ state, descriptors, navigation, insets, onScanPress }: TabBarProps) {
   const { t } = useTranslation('common');
+  const colors = useThemeColors();
   const shadows = useShadows();
 
   const items = state.routes.map((route, index) => {
@@ -47,14 +50,20 @@ export function TabBar({ state, descriptors, navigation, insets, onScanPress }: 
       className="absolute inset-x-0 bottom-0 px-3 pt-5"
       style={{ paddingBottom: Math.max(insets.bottom - spacing[2], spacing[2]) }}
     >
+      <LinearGradient
+        pointerEvents="none"
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.6]}
+        style={StyleSheet.absoluteFill}
+      />
       <View
         role="tablist"
         className="flex-row rounded-sheet bg-surface px-1"
         style={shadows.floating}
       >
-        {items.slice(0, middleIndex)}
+        <View className="flex-1 flex-row">{items.slice(0, middleIndex)}</View>
         <View className="w-14" />
-        {items.slice(middleIndex)}
+        <View className="flex-1 flex-row">{items.slice(middleIndex)}</View>
       </View>
       <View pointerEvents="box-none" className="absolute inset-x-0 top-0 items-center">
         <Pressable
@@ -64,7 +73,7 @@ export function TabBar({ state, descriptors, navigation, insets, onScanPress }: 
           className="rounded-full bg-surface p-1 active:opacity-80"
         >
           <View className="h-14 w-14 items-center justify-center rounded-full bg-primary">
-            <Icon name="scan" size={26} color="onPrimary" />
+            <Icon name="qr-code" size={24} color="onPrimary" />
           </View>
         </Pressable>
       </View>

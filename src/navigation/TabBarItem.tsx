@@ -33,7 +33,7 @@ export function TabBarItem({ routeName, label, badge, isSelected, onPress }: Tab
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      className="min-h-[60px] flex-1 items-center justify-center gap-0.5 py-1.5 active:opacity-70"
+      className="min-h-[60px] min-w-11 shrink grow items-center justify-center gap-0.5 py-1.5 active:opacity-70"
     >
       <View>
         {icon && <Icon name={icon} size={23} color={color} />}

@@ -19,6 +19,8 @@ interface DiscoverState extends VenueSearch {
   chosenArea: NamedArea | null;
   /** The area of the most recent results, which are in the offline cache. */
   lastLoadedArea: SearchArea | null;
+  view: 'list' | 'map';
+  setView(view: 'list' | 'map'): void;
   chooseArea(area: NamedArea | null): void;
   setLastLoadedArea(area: SearchArea | null): void;
   widenRadius(): void;
@@ -37,6 +39,8 @@ export const useDiscoverStore = create<DiscoverState>()(
       sort: 'distance',
       filters: {},
       nameQuery: '',
+      view: 'list',
+      setView: (view) => set({ view }),
       chooseArea: (chosenArea) => set({ chosenArea, radiusKm: DEFAULT_RADIUS_KM }),
       setLastLoadedArea: (lastLoadedArea) => set({ lastLoadedArea }),
       widenRadius: () => set({ radiusKm: WIDE_RADIUS_KM }),

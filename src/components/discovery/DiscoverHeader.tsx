@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '@/components/shared/Button';
 import { HeaderContainer } from '@/components/shared/HeaderContainer';
 import { LogoMark } from '@/components/shared/LogoMark';
 import { SearchField } from '@/components/shared/SearchField';
@@ -19,8 +20,8 @@ interface DiscoverHeaderProps {
 
 export function DiscoverHeader({ area, isLocating, onAreaPress }: DiscoverHeaderProps) {
   const { t } = useTranslation(['discovery', 'common']);
-  const nameQuery = useDiscoverStore((state) => state.nameQuery);
-  const setNameQuery = useDiscoverStore((state) => state.setNameQuery);
+  const { nameQuery, setNameQuery, view, setView } = useDiscoverStore();
+  const otherView = view === 'list' ? 'map' : 'list';
 
   return (
     <HeaderContainer>
@@ -35,12 +36,23 @@ export function DiscoverHeader({ area, isLocating, onAreaPress }: DiscoverHeader
       </View>
       {(area !== null || isLocating) && (
         <>
-          <SearchField
-            label={t('searchLabel')}
-            value={nameQuery}
-            onChangeText={setNameQuery}
-            className="mx-4"
-          />
+          <View className="flex-row gap-2 px-4">
+            <SearchField
+              label={t('searchLabel')}
+              placeholder={t('searchPlaceholder')}
+              value={nameQuery}
+              onChangeText={setNameQuery}
+              className="flex-1"
+            />
+            <Button
+              variant="neutral"
+              size="small"
+              icon={otherView === 'map' ? 'map-outline' : 'list'}
+              label={t(`view.${otherView}`)}
+              onPress={() => setView(otherView)}
+              className="min-w-[84px]"
+            />
+          </View>
           <FilterBar />
         </>
       )}

@@ -5,7 +5,7 @@ import { Chip } from '@/components/shared/Chip';
 import type { VenueSort, VenueType } from '@/lib/api/generated';
 import { formatRating } from '@/lib/formatters';
 import { VENUE_TYPE_ICONS, VENUE_TYPES } from '@/lib/venueAttributes';
-import type { Diet } from '@/lib/venueSearch';
+import { countActiveFilters, type Diet } from '@/lib/venueSearch';
 import { useDiscoverStore } from '@/stores/discover';
 
 import { OptionChip } from './OptionChip';
@@ -14,7 +14,8 @@ const MIN_RATINGS = [3, 3.5, 4, 4.5];
 
 export function FilterBar() {
   const { t } = useTranslation(['discovery', 'common']);
-  const { filters, sort, updateFilters, setSort } = useDiscoverStore();
+  const { filters, sort, updateFilters, setSort, clearFilters } = useDiscoverStore();
+  const filterCount = countActiveFilters(filters);
 
   return (
     <ScrollView
@@ -23,6 +24,17 @@ export function FilterBar() {
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="gap-2 px-4 py-1.5"
     >
+      {/* It comes first, because an active filter can be scrolled out of view. */}
+      {filterCount > 0 && (
+        <Chip
+          role="button"
+          icon="close"
+          label={String(filterCount)}
+          aria-label={t('filters.clear', { count: filterCount })}
+          isSelected={false}
+          onPress={clearFilters}
+        />
+      )}
       <Chip
         label={t('filters.verifiedOnly')}
         icon="leaf-outline"

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/shared/EmptyState';
-import { hasActiveFilters, WIDE_RADIUS_KM, type VenueSearch } from '@/lib/venueSearch';
+import { countActiveFilters, WIDE_RADIUS_KM, type VenueSearch } from '@/lib/venueSearch';
 import { useDiscoverStore } from '@/stores/discover';
 
 interface NoVenuesStateProps {
@@ -24,7 +24,7 @@ export function NoVenuesState({
   };
   const changeAreaAction = { label: t('empty.changeArea'), onPress: onChangeArea };
 
-  if (hasActiveFilters(filters) || nameQuery) {
+  if (countActiveFilters(filters) > 0 || nameQuery) {
     return (
       <EmptyState
         icon="options-outline"

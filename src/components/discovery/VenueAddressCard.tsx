@@ -17,7 +17,11 @@ export function VenueAddressCard({ venue }: { venue: VenueDetail }) {
   if (!address) return null;
 
   return (
-    <InfoCard icon="location-outline" title={t('detail.addressTitle')} subtitle={address}>
+    <InfoCard
+      icon="location-outline"
+      title={t('detail.addressTitle')}
+      subtitle={formatAddress(venue, '\n')}
+    >
       {isOnline && lat !== null && lng !== null && (
         <Pressable
           role="link"

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/shared/Icon';
 import { InfoCard } from '@/components/shared/InfoCard';
-import { StatusPill } from '@/components/shared/StatusPill';
 import { Text } from '@/components/shared/Text';
 import type { VenueDetail } from '@/lib/api/generated';
 import { CATEGORIES, CATEGORY_ICONS, FEATURES_BY_CATEGORY } from '@/lib/venueAttributes';
@@ -18,21 +18,24 @@ export function VenueFeaturesCard({ venue: { features, featureNote } }: { venue:
       subtitle={t('detail.statedByVenue')}
     >
       {features.length > 0 && (
-        <View className="flex-row flex-wrap gap-2">
+        <View className="gap-3">
           {CATEGORIES.flatMap((category) =>
             FEATURES_BY_CATEGORY[category]
               .filter((feature) => features.includes(feature))
               .map((feature) => (
-                <StatusPill
-                  key={feature}
-                  icon={CATEGORY_ICONS[category]}
-                  label={t(`common:features.${feature}`)}
-                />
+                <View key={feature} className="flex-row items-center gap-2">
+                  <Icon name={CATEGORY_ICONS[category]} size={18} color="primary" />
+                  <Text className="flex-1">{t(`common:features.${feature}`)}</Text>
+                </View>
               )),
           )}
         </View>
       )}
-      {featureNote ? <Text color="textSecondary">{featureNote}</Text> : null}
+      {featureNote ? (
+        <View className="rounded-control bg-surface-muted p-3">
+          <Text color="textSecondary">{featureNote}</Text>
+        </View>
+      ) : null}
     </InfoCard>
   );
 }

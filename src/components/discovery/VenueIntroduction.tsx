@@ -13,13 +13,19 @@ interface VenueIntroductionProps {
   distanceKm?: number;
 }
 
+/** A longer name would fill a small screen at the display size. */
+const MAX_DISPLAY_NAME_LENGTH = 32;
+
 export function VenueIntroduction({ venue, distanceKm }: VenueIntroductionProps) {
   const { t } = useTranslation('common');
   const typeLabel = t(`venueTypes.${venue.type}`);
 
   return (
     <View className="gap-2 px-1 pb-2">
-      <Text role="heading" variant="display">
+      <Text
+        role="heading"
+        variant={venue.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+      >
         {venue.name}
       </Text>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">

@@ -14,6 +14,7 @@ import { getCurrentRating } from '@/lib/currentRating';
 import { formatDistance, formatRating } from '@/lib/formatters';
 import { useServices } from '@/services/ServicesContext';
 import type { Coordinates, MapPin } from '@/services/types';
+import { useDiscoverStore } from '@/stores/discover';
 
 import { LoadMoreButton } from './LoadMoreButton';
 
@@ -24,7 +25,6 @@ interface VenueMapProps {
   center: Coordinates | null;
   bottomInset: number;
   onVenuePress: (venue: NearbyVenue) => void;
-  onShowList: () => void;
 }
 
 function createPin(venue: NearbyVenue): MapPin {
@@ -33,16 +33,10 @@ function createPin(venue: NearbyVenue): MapPin {
   return { id, lat, lng, title: name, label: rating === null ? undefined : formatRating(rating) };
 }
 
-export function VenueMap({
-  venues,
-  query,
-  center,
-  bottomInset,
-  onVenuePress,
-  onShowList,
-}: VenueMapProps) {
+export function VenueMap({ venues, query, center, bottomInset, onVenuePress }: VenueMapProps) {
   const { t } = useTranslation(['discovery', 'common']);
   const { MapView } = useServices();
+  const setView = useDiscoverStore((state) => state.setView);
   const isOnline = useIsOnline();
   const { hasTimedOut, markLoaded } = useMapLoadStatus();
   const [selectedVenueId, setSelectedVenueId] = useState<string | null>(null);
@@ -74,7 +68,7 @@ export function VenueMap({
               size="small"
               icon="list"
               label={t('map.showList')}
-              onPress={onShowList}
+              onPress={() => setView('list')}
               className="-ml-3.5 self-start"
             />
           </Notice>

@@ -57,7 +57,7 @@ export function VenueMenusCard({ menus }: { menus: MenuDetail[] }) {
           />
         )}
       </View>
-      <Notice message={t('menus.allergyAdvice')} />
+      <Notice tone="neutral" message={t('menus.allergyAdvice')} />
     </InfoCard>
   );
 }

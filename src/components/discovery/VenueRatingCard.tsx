@@ -21,8 +21,9 @@ export function VenueRatingCard({ venue }: { venue: VenueDetail }) {
 
   const guideButton = (
     <Button
-      variant="neutral"
+      variant="text"
       size="small"
+      className="-mx-3.5 self-start"
       icon="information-circle-outline"
       label={t('rating.guideTitle')}
       onPress={() => setIsGuideOpen(true)}
@@ -37,14 +38,16 @@ export function VenueRatingCard({ venue }: { venue: VenueDetail }) {
           title={t('rating.title')}
           subtitle={t('rating.verifiedUntil', { date: formatDate(venue.verifiedUntil) })}
         >
-          <View className="flex-row flex-wrap items-baseline gap-2">
-            <Text variant="display" color="primary">
-              {formatRating(rating)}
-            </Text>
-            <Text color="textMuted">{t('rating.scale')}</Text>
+          <View className="-my-1 flex-row flex-wrap items-center justify-between gap-x-4">
+            <View className="flex-row items-baseline gap-2">
+              <Text variant="display" color="primary">
+                {formatRating(rating)}
+              </Text>
+              <Text color="textMuted">{t('rating.scale')}</Text>
+            </View>
+            {guideButton}
           </View>
           <CategoryScores scores={venue.categoryScores ?? {}} />
-          {guideButton}
         </InfoCard>
       ) : (
         <InfoCard

@@ -1,5 +1,9 @@
-import { useState, type ReactNode } from 'react';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useState, type ReactNode, type Ref } from 'react';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomPadding } from '@/hooks/shared/useBottomPadding';
@@ -12,10 +16,11 @@ interface FormScreenProps {
   header?: ReactNode;
   /** Buttons for the action bar, which stays above the keyboard. */
   actions?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
-export function FormScreen({ header, actions, children }: FormScreenProps) {
+export function FormScreen({ header, actions, scrollRef, children }: FormScreenProps) {
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const [actionBarHeight, setActionBarHeight] = useState(0);
@@ -33,6 +38,7 @@ export function FormScreen({ header, actions, children }: FormScreenProps) {
   return (
     <Screen header={header} footer={footer}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={actionBarHeight + spacing[12]}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{

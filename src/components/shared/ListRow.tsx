@@ -38,7 +38,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" numberOfLines={role === 'link' ? 1 : undefined}>
             {subtitle}
           </Text>
         ) : null}
