@@ -1,3 +1,10 @@
+import socket
+
+import httpx
+
+from fernfork.main import create_app
+
+
 async def test_unknown_path_has_the_error_body(client):
     response = await client.get("/v1/unknown")
 
@@ -8,3 +15,32 @@ async def test_unsupported_method_has_the_error_body(client):
     response = await client.delete("/health/live")
 
     assert (response.status_code, response.json()["code"]) == (405, "method_not_allowed")
+
+
+async def test_unreachable_database_gives_503(settings, adapters):
+    with socket.socket() as unused_socket:
+        unused_socket.bind(("127.0.0.1", 0))
+        database_url = f"postgresql://127.0.0.1:{unused_socket.getsockname()[1]}/fernfork"
+        app = create_app(settings.model_copy(update={"database_url": database_url}), adapters)
+
+        response = await send_request(app, "GET", "/health/ready")
+
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+
+
+async def test_unexpected_exception_gives_500_without_its_text(settings, adapters):
+    app = create_app(settings, adapters)
+
+    @app.get("/failure")
+    async def raise_failure():
+        raise RuntimeError("internal detail")
+
+    response = await send_request(app, "GET", "/failure")
+
+    assert response.status_code == 500
+    assert response.json() == {"code": "internal_error", "message": "Something went wrong on our side. Try again."}
+
+
+async def send_request(app, method, path):
+    async with httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="https://fernfork.example.org") as client:
+        return await client.request(method, path)

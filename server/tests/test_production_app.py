@@ -1,0 +1,59 @@
+import pytest
+from pydantic import ValidationError
+
+from fernfork.core.database import parse_database_url
+from fernfork.core.settings import Settings
+from fernfork.main import create_production_app
+
+PRODUCTION_ENVIRONMENT = {
+    "DATABASE_URL": "postgresql://localhost/fernfork",
+    "REDIS_URL": "redis://localhost:6379/0",
+    "PUBLIC_BASE_URL": "https://fernfork.example.org",
+    "SECRET_KEY": "k" * 32,
+    "MEDIA_DIRECTORY": "media",
+    "OPERATOR_NAME": "Example Ltd",
+    "SUPPORT_EMAIL": "support@example.org",
+    "SMTP_HOST": "localhost",
+    "MAIL_FROM": "hello@example.org",
+}
+
+
+@pytest.fixture
+def environment(monkeypatch):
+    for name, value in PRODUCTION_ENVIRONMENT.items():
+        monkeypatch.setenv(name, value)
+    return monkeypatch
+
+
+@pytest.mark.parametrize(("method", "path"), [("POST", "/dev/sessions"), ("PUT", "/dev/clock")])
+async def test_production_app_has_no_dev_routes(client, method, path):
+    response = await client.request(method, path, json={})
+
+    assert response.status_code == 404
+
+
+@pytest.mark.parametrize("secret_key", ["", "changeme"])
+def test_production_app_refuses_to_start_without_a_real_secret_key(environment, secret_key):
+    environment.setenv("SECRET_KEY", secret_key)
+
+    with pytest.raises(ValidationError, match="secret_key"):
+        create_production_app()
+
+
+def test_partial_meta_settings_name_what_is_missing(environment):
+    environment.setenv("META_APP_ID", "123")
+
+    with pytest.raises(ValidationError, match="META_APP_SECRET, META_LOGIN_CONFIG_ID, META_TOKEN_ENCRYPTION_KEY"):
+        Settings()
+
+
+def test_public_base_url_may_end_in_a_slash(environment):
+    environment.setenv("PUBLIC_BASE_URL", "https://fernfork.example.org/")
+
+    assert Settings().public_base_url == "https://fernfork.example.org"
+
+
+def test_database_url_may_be_in_the_libpq_form():
+    url = parse_database_url("postgres://db.example.org/fernfork?sslmode=require")
+
+    assert str(url) == "postgresql+asyncpg://db.example.org/fernfork?ssl=require"
