@@ -34,8 +34,9 @@ def create_worker(settings: Settings) -> Celery:
     worker = Celery("fernfork", broker=settings.redis_url)
     worker.conf.update(
         timezone="Europe/London",
-        task_acks_late=True,
-        task_reject_on_worker_lost=True,
+        # Scheduled tasks requeue unfinished work from PostgreSQL, so Redis need not redeliver it. With redelivery on,
+        # the worker exits when it loses Redis while it holds an unacknowledged job.
+        broker_transport_options={"ack_emulation": False},
         task_time_limit=TASK_TIME_LIMIT_SECONDS,
         worker_prefetch_multiplier=1,
         worker_hijack_root_logger=False,
