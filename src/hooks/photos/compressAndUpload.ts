@@ -19,8 +19,6 @@ export async function compressAndUpload(
     // The generated serializer turns React Native's file part into JSON text, so the real body replaces this one.
     body: { file: new Blob(), purpose },
     bodySerializer: () => formData,
-    // Outside a browser axios defaults to a URL-encoded type, which Android refuses for a multipart body.
-    headers: { 'Content-Type': 'multipart/form-data' },
     signal,
     onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
   });
