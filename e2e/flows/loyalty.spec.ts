@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { buildStampLink } from '@/lib/loyalty/codes';
 
@@ -86,6 +86,21 @@ test('acceptance check 7: a code from two minutes ago is refused, and a typed ne
   await page.getByRole('button', { name: 'Enter code' }).click();
   await page.getByLabel('Stamp code').fill((await issueStampCode(venue)).nonce.toLowerCase());
   await page.getByRole('button', { name: 'Add stamp' }).click();
+  await expect(page.getByRole('img', { name: '1 of 5 stamps' })).toBeVisible();
+});
+
+test('a stamp whose response is lost is retried, and counts once', async ({ server, openApp }) => {
+  const venue = await createStampingVenue(server);
+  const page = await openApp('/stamp', { user: await server.createUser() });
+  const dropResponse = async (route: Route) => {
+    await route.fetch();
+    await route.abort();
+  };
+  await page.route('**/v1/stamps', dropResponse, { times: 1 });
+
+  await scanQrCode(page, buildStampLink(await issueStampCode(venue)));
+
+  await expect(page.getByText('Stamp added')).toBeVisible();
   await expect(page.getByRole('img', { name: '1 of 5 stamps' })).toBeVisible();
 });
 
