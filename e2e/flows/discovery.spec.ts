@@ -59,6 +59,18 @@ test('a filter chosen in its sheet narrows the list to matching venues', async (
   await expect(page.getByText('Moss & Bean')).toBeHidden();
 });
 
+test('tapping outside a sheet closes it, and it can be opened again', async ({ openApp }) => {
+  const page = await openApp('/discover', { position: SW1A_1AA });
+  await page.getByRole('button', { name: 'Type: Any type' }).click();
+  await page.getByRole('radio', { name: 'Other' }).click({ trial: true });
+
+  await page.mouse.click(200, 20);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.getByRole('button', { name: 'Type: Any type' }).click();
+
+  await expect(page.getByRole('dialog', { name: 'Type' })).toBeVisible();
+});
+
 test('offline, the last results stay with their area and age', async ({ openApp }) => {
   const page = await openApp('/discover', { position: SW1A_1AA });
   await expect(page.getByText(/^\d\.\d km$/).first()).toBeVisible();

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { useDiscoverStore } from '@/stores/discover';
 import { offsetNorth } from '@dev/fakeServer/handlers/discovery';
@@ -149,12 +149,22 @@ describe('results', () => {
     );
   });
 
-  test('the next page follows the first', async () => {
+  test('reaching the end of the list loads the next page', async () => {
     const server = await startTestServer();
-    for (let index = 0; index < 25; index++) server.state.createVenue({ name: `Venue ${index}` });
+    for (let index = 0; index < 25; index++) server.state.createVenue();
     await renderApp(server);
 
-    await pressButton('Map');
+    fireEvent(await screen.findByTestId('venue-list'), 'endReached');
+
+    expect(await screen.findByText('25 venues within 10 km')).toBeOnTheScreen();
+  });
+
+  test('the map adds the pins of the next page on request', async () => {
+    const server = await startTestServer();
+    for (let index = 0; index < 25; index++) server.state.createVenue({ name: `Venue ${index}` });
+    useDiscoverStore.getState().setView('map');
+    await renderApp(server);
+
     await pressButton('Show more venues');
 
     expect(await screen.findByText('Venue 24')).toBeOnTheScreen();
