@@ -3,6 +3,7 @@ import '@/lib/i18n';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
 
 import { FakeWebSocket } from './FakeWebSocket';
 import { resetStores } from './resettableStores';
@@ -16,6 +17,7 @@ beforeEach(async () => {
   // Responses arrive over a real socket, so state also changes outside act(). Tests await the result.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   resetStores();
+  toast.dismiss();
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });

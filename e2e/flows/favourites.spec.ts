@@ -1,10 +1,6 @@
 import { listFavourites } from '@/lib/api/generated';
 
-import { expect, setOffline, test, type TestUser } from '../support';
-
-// No other test or demo venue is at this postcode, so these venues are the first in Discover.
-const POSTCODE = 'M20 2RN';
-const POSITION = { lat: 53.4206, lng: -2.2319 };
+import { expect, setOffline, SW1A_1AA, test, type TestUser } from '../support';
 
 async function listSavedNames({ client }: TestUser): Promise<string[]> {
   return (await listFavourites({ client })).data.items.map(({ venue }) => venue.name);
@@ -14,9 +10,9 @@ test('acceptance check 3: a saved venue appears in Favourites, and swiping it aw
   server,
   openApp,
 }) => {
-  const venue = await server.createVenue({ postcode: POSTCODE });
+  const venue = await server.createVenue();
   const user = await server.createUser();
-  const page = await openApp('/discover', { user, position: POSITION });
+  const page = await openApp('/discover', { user, position: SW1A_1AA });
 
   await page.getByRole('button', { name: `Save ${venue.name} to favourites` }).click();
   await page.getByRole('tab', { name: 'Favourites' }).click();
@@ -37,9 +33,9 @@ test('acceptance check 11: an offline toggle stays pending across a restart and 
   server,
   openApp,
 }) => {
-  const venue = await server.createVenue({ postcode: POSTCODE });
+  const venue = await server.createVenue();
   const user = await server.createUser();
-  const page = await openApp('/discover', { user, position: POSITION });
+  const page = await openApp('/discover', { user, position: SW1A_1AA });
   const saveButton = page.getByRole('button', { name: `Save ${venue.name} to favourites` });
   await saveButton.waitFor();
 

@@ -65,6 +65,8 @@ export async function readQrCode(page: Page): Promise<string | null> {
 export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
   const context = page.context();
   if (isOffline) {
+    // Chromium treats a page that was served by a route as public, and asks before it calls localhost.
+    await context.grantPermissions(['local-network-access']);
     await context.route(`${PREVIEW_URL}/**`, async (route) =>
       route.fulfill({ response: await route.fetch() }),
     );

@@ -3,7 +3,7 @@ import { test as baseTest, type BrowserContext, expect, type Page } from '@playw
 
 import { createContextOptions, type DeviceOptions } from './device';
 import { createFakeTestServer } from './fakeTestServer';
-import { realTestServer } from './realTestServer';
+import { realTestServer, resetRealTestServer } from './realTestServer';
 import type { TestServer } from './testServer';
 
 export interface ServerOptions {
@@ -22,7 +22,7 @@ export const test = baseTest.extend<ServerOptions & Fixtures>({
   server: async ({ serverKind }, use) => {
     if (serverKind === 'real') {
       await use(realTestServer);
-      await realTestServer.setClockOffset(0);
+      await resetRealTestServer();
       return;
     }
     const fakeServer = new FakeServer();

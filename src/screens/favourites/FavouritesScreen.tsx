@@ -15,17 +15,10 @@ export function FavouritesScreen() {
   const isSignedIn = useIsSignedIn();
   const query = useFavourites();
   const delayedChangeCount = useDelayedChangeCount();
-  const favouriteCount = isSignedIn ? query.data?.length : 0;
 
   return (
     <Screen
-      header={
-        <Header
-          variant="tab"
-          title={t('title')}
-          subtitle={favouriteCount ? t('count', { count: favouriteCount }) : undefined}
-        />
-      }
+      header={<Header variant="tab" title={t('title')} />}
       offlineMessage={
         delayedChangeCount > 0 ? t('offlineChanges', { count: delayedChangeCount }) : undefined
       }
