@@ -67,8 +67,10 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.config.js'],
+    // These run in Node, where Metro does not inline environment variables.
+    files: ['**/*.js', 'app.config.ts'],
     languageOptions: { globals: { __dirname: 'readonly' } },
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   {
     // Playwright fixtures take a callback named `use`, which is not a React hook.

@@ -54,6 +54,6 @@ const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export function findChromium(): string | undefined {
   const candidatePaths = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
+    .flatMap((directory: string) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
   return process.env.CHROMIUM_PATH || candidatePaths.find(existsSync);
 }
