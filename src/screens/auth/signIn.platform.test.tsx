@@ -1,6 +1,6 @@
 import type { FakeUser } from '@dev/fakeServer/state';
 import { createTestServices, renderApp, startTestServer } from '@dev/testing';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { usePendingFavouritesStore } from '@/stores/pendingFavourites';
 
@@ -206,7 +206,8 @@ test('signing out clears the token and revokes it on the server', async () => {
   await renderApp(server, { services, user, path: '/profile' });
 
   await pressButton(/^Sign out/);
-  await pressButton('Sign out');
+  const dialog = within(screen.getByLabelText('Sign out?'));
+  await userEvent.press(dialog.getByRole('button', { name: 'Sign out' }));
 
   expect(await screen.findByText(SIGNED_OUT_TITLE)).toBeOnTheScreen();
   expect(await services.tokenStore.getToken()).toBeNull();
