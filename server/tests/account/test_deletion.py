@@ -3,7 +3,9 @@ import asyncio
 import pytest
 from sqlalchemy import func, select, text
 
+from fernfork.account.service import delete_user_by_email
 from fernfork.core.database import Base
+from fernfork.core.errors import NotFoundError
 from fernfork.venues.models import VenueMember
 from tests.factories.account import list_user_foreign_keys
 from tests.factories.base import add_member, create_user, create_venue
@@ -73,3 +75,15 @@ async def test_two_owners_deleting_at_once_leave_the_venue_one_owner(client, ses
 
     assert sorted(response.status_code for response in responses) == [204, 409]
     assert await session.scalar(select(func.count()).select_from(VenueMember)) == 1
+
+
+async def test_the_operator_deletes_an_account_and_its_files_by_email(runtime, session, settings, active_user):
+    await delete_user_by_email(runtime, "Nia@Example.org")
+
+    assert await list_tables_containing(session, str(active_user.id)) == []
+    assert list_stored_photo_ids(settings) == set()
+
+
+async def test_deleting_an_unknown_email_names_it(runtime):
+    with pytest.raises(NotFoundError, match=r"nobody@example\.org"):
+        await delete_user_by_email(runtime, "nobody@example.org")

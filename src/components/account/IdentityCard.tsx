@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +13,8 @@ import { useStampCardCounts } from '@/hooks/loyalty/useStampCardCounts';
 import type { UserProfile } from '@/lib/api/generated';
 
 const AVATAR_SIZE = 84;
-const MAX_HEADLINE_NAME_LENGTH = 16;
+/** A longer name goes below the avatar, where it has the card's full width. */
+const MAX_INLINE_NAME_LENGTH = 14;
 
 interface IdentityCardProps {
   profile: UserProfile;
@@ -23,19 +25,23 @@ export function IdentityCard({ profile: { displayName, homePostcode, photo } }: 
   const navigation = useNavigation();
   const favouriteCount = useFavouriteCount();
   const { cardCount } = useStampCardCounts();
-  const isLongName = (displayName?.length ?? 0) > MAX_HEADLINE_NAME_LENGTH;
+  const isLongName = (displayName?.length ?? 0) > MAX_INLINE_NAME_LENGTH;
 
   return (
     <Card padding="large" className="gap-5">
-      <View className="flex-row items-center gap-4">
+      <View className={clsx('items-center gap-4', !isLongName && 'flex-row')}>
         <Avatar photo={photo} name={displayName} size={AVATAR_SIZE} />
-        <View className="flex-1 gap-1">
-          <Text role="heading" variant={isLongName ? 'heading' : 'headline'}>
+        <View className={clsx('gap-1', isLongName ? 'items-center self-stretch' : 'flex-1')}>
+          <Text
+            role="heading"
+            variant={isLongName ? 'title' : 'headline'}
+            className={clsx(isLongName && 'self-stretch text-center')}
+          >
             {displayName}
           </Text>
           <View className="flex-row items-center gap-1.5">
             <Icon name="home-outline" size={16} color="textMuted" />
-            <Text color="textMuted" className="flex-1">
+            <Text color="textMuted" className="shrink">
               {homePostcode ?? t('profile.noHomeArea')}
             </Text>
           </View>

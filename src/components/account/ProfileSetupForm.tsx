@@ -30,7 +30,7 @@ export function ProfileSetupForm({ header, profile }: ProfileSetupFormProps) {
         />
       }
     >
-      <Text variant="bodyLarge" color="textSecondary" className="text-center">
+      <Text role="heading" variant="title" className="text-center">
         {t('setup.introduction')}
       </Text>
       <ProfileFields control={control} uploads={uploads} />

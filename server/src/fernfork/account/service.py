@@ -1,8 +1,10 @@
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fernfork.account.schemas import ProfileUpdateRequest, UserProfile, UserRole
 from fernfork.auth.email_codes import delete_attempts
+from fernfork.core.errors import NotFoundError
+from fernfork.core.runtime import Runtime
 from fernfork.core.settings import Settings
 from fernfork.geocoding.models import Postcode
 from fernfork.geocoding.schemas import LocationKind
@@ -11,6 +13,7 @@ from fernfork.mail.service import delete_pending_mail
 from fernfork.media.profile_photos import find_profile_photo, set_profile_photo
 from fernfork.media.schemas import get_photo_urls
 from fernfork.media.service import delete_personal_photos
+from fernfork.users.emails import normalize_email
 from fernfork.users.models import User
 from fernfork.venues.membership import is_manager
 from fernfork.venues.team import check_account_deletable
@@ -60,3 +63,13 @@ async def delete_user(session: AsyncSession, settings: Settings, user: User) -> 
     await delete_attempts(session, user.email)
     await delete_pending_mail(session, user.email)
     await session.execute(delete(User).filter_by(id=user.id))
+
+
+async def delete_user_by_email(runtime: Runtime, typed_email: str) -> None:
+    """Carry out a deletion request that reached the operator by email."""
+    email = normalize_email(typed_email)
+    async with runtime.open_transaction() as session:
+        user = await session.scalar(select(User).filter_by(email=email))
+        if user is None:
+            raise NotFoundError(f"No account has the email {email}.")
+        await delete_user(session, runtime.settings, user)

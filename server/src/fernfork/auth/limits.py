@@ -10,7 +10,7 @@ CODES_PER_EMAIL_AND_IP = RateLimit(
     "sign_in_codes_per_email_and_ip",
     5,
     timedelta(hours=1),
-    "We can send 5 codes an hour to one address. Use the latest one, or try again later.",
+    "We can send 5 codes an hour to one address. Try again later.",
 )
 CODES_PER_EMAIL = RateLimit(
     "sign_in_codes_per_email",

@@ -133,8 +133,8 @@ input[aria-invalid="true"] { border-color: var(--error); outline-color: var(--er
 .button.text { min-height: 44px; margin: 0; background: none; color: var(--primary); }
 .button:active, .button:disabled { opacity: 0.7; }
 
-footer { display: flex; flex-wrap: wrap; justify-content: center; margin-top: 20px; font-size: 0.875rem; }
-footer a { min-width: 44px; padding: 12px 8px; color: var(--text-muted); }
+footer { display: flex; flex-wrap: wrap; justify-content: center; margin-top: 20px; font-size: 0.8125rem; line-height: 20px; }
+footer a { min-width: 44px; padding: 12px 6px; color: var(--text-muted); }
 
 .document .brand { padding: 20px 0; }
 .document h1, .document .lead { text-align: left; }

@@ -32,7 +32,7 @@
 
   <h2>Who sees it</h2>
   <ul>
-    <li><strong>Venues</strong> see your display name when you use a reward, and totals for their stamp card. They never see a diner’s email address.</li>
+    <li><strong>Venues</strong> see your display name and your card’s progress when you collect a stamp or use a reward, and totals for their stamp card. A venue’s owners also see the names of its team. No venue sees your email address.</li>
     <li><strong>Everyone</strong> can see a published venue’s profile. Only its owners and our reviewers see its evidence.</li>
     <li><strong>Our hosting and email providers</strong> handle data on our behalf.</li>
     <li><strong>Google</strong> provides the maps and crash reporting, and <strong>Meta</strong> takes part only if you connect a Page. Both may process data outside the UK.</li>
