@@ -1,3 +1,4 @@
+import asyncio
 import json
 from pathlib import Path
 
@@ -5,8 +6,13 @@ import typer
 import uvicorn
 from pydantic import ValidationError
 
+from fernfork.account.service import delete_user_by_email
+from fernfork.adapters import create_adapters
 from fernfork.articles.commands import commands as article_commands
+from fernfork.core.database import create_engine
+from fernfork.core.errors import ApiError
 from fernfork.core.logs import configure_logging
+from fernfork.core.runtime import Runtime
 from fernfork.core.settings import Settings
 from fernfork.geocoding.commands import commands as geocoding_commands
 from fernfork.main import create_api
@@ -59,6 +65,19 @@ def run_worker(concurrency: int = 2) -> None:
 def run_scheduler(state_file: Path = Path("celerybeat-schedule")) -> None:
     """Queue the periodic jobs. Run exactly one."""
     create_worker(load_settings()).start(["--quiet", "beat", f"--schedule={state_file}"])
+
+
+@app.command()
+def delete_account(email: str) -> None:
+    """Delete an account whose owner asked by email."""
+    settings = load_settings()
+    typer.confirm(f"Delete {email} permanently?", abort=True)
+    runtime = Runtime(settings, create_adapters(settings), create_engine(settings, is_pooled=False))
+    try:
+        asyncio.run(delete_user_by_email(runtime, email))
+    except ApiError as error:
+        raise SystemExit(error.message) from error
+    typer.echo(f"Deleted {email}.")
 
 
 @app.command()
