@@ -1,7 +1,7 @@
 import { buildPhotoUrls } from '@dev/fakeServer/handlers/photos';
 import { createTestServices, startTestServer } from '@dev/testing';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { Button } from '@/components/shared/Button';
@@ -92,6 +92,7 @@ test('replaces the photo when the maximum is one', async () => {
   server.router.addRoute('POST', '/v1/photos', () => buildPhotoUrls('new'));
 
   await pressButtons('Add photo', 'Choose from library');
+  await waitFor(() => expect(server.getRequests('POST', '/v1/photos')).toHaveLength(1));
   await screen.findByText('1/1');
   await pressButtons('Save');
 

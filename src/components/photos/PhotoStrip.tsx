@@ -44,56 +44,58 @@ export function PhotoStrip({ uploads, label, hint, error }: PhotoStripProps) {
       error={uploads.hasFailedUploads ? t('failedUploadHelp') : error}
       counter={{ count: photos.length + pendingUploads.length, maxCount }}
     >
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ gap: spacing[2] }}
-        onContentSizeChange={() => {
-          if (uploads.isUploading) scrollViewRef.current?.scrollToEnd();
-        }}
-      >
+      <View className="flex-row gap-2">
         {uploads.remainingCount > 0 && <AddPhotoTile onPress={openSourceSheet} />}
-        {photos.map((photo, index) => {
-          const isCover = hasCover && index === 0;
-          return (
-            <PhotoTile
-              key={photo.id}
-              photo={photo}
-              isPrivate={isPrivate}
-              removeLabel={t('removePhotoAt', { position: index + 1 })}
-              onRemove={() => uploads.removePhoto(photo)}
-            >
-              <Pressable
-                role="button"
-                aria-label={t(isCover ? 'coverPhotoAt' : 'photoAt', { position: index + 1 })}
-                onPress={() => setSelectedIndex(index)}
-                className="absolute inset-0 items-start justify-end p-1.5 active:bg-scrim/20"
+        <ScrollView
+          ref={scrollViewRef}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ gap: spacing[2] }}
+          onContentSizeChange={() => {
+            if (uploads.isUploading) scrollViewRef.current?.scrollToEnd();
+          }}
+        >
+          {photos.map((photo, index) => {
+            const isCover = hasCover && index === 0;
+            return (
+              <PhotoTile
+                key={photo.id}
+                photo={photo}
+                isPrivate={isPrivate}
+                removeLabel={t('removePhotoAt', { position: index + 1 })}
+                onRemove={() => uploads.removePhoto(photo)}
               >
-                {isCover && (
-                  <View className="rounded-full bg-primary px-2 py-0.5">
-                    <Text variant="captionStrong" color="onPrimary">
-                      {t('cover')}
-                    </Text>
-                  </View>
-                )}
-              </Pressable>
+                <Pressable
+                  role="button"
+                  aria-label={t(isCover ? 'coverPhotoAt' : 'photoAt', { position: index + 1 })}
+                  onPress={() => setSelectedIndex(index)}
+                  className="absolute inset-0 items-start justify-end p-1.5 active:bg-scrim/20"
+                >
+                  {isCover && (
+                    <View className="rounded-full bg-primary px-2 py-0.5">
+                      <Text variant="captionStrong" color="onPrimary">
+                        {t('cover')}
+                      </Text>
+                    </View>
+                  )}
+                </Pressable>
+              </PhotoTile>
+            );
+          })}
+          {pendingUploads.map((upload) => (
+            <PhotoTile
+              key={upload.id}
+              photo={{ url: upload.uri }}
+              isPrivate={isPrivate}
+              removeLabel={t('cancelUpload')}
+              onRemove={() => uploads.removeUpload(upload)}
+            >
+              <UploadOverlay upload={upload} onRetry={() => uploads.retryUpload(upload)} />
             </PhotoTile>
-          );
-        })}
-        {pendingUploads.map((upload) => (
-          <PhotoTile
-            key={upload.id}
-            photo={{ url: upload.uri }}
-            isPrivate={isPrivate}
-            removeLabel={t('cancelUpload')}
-            onRemove={() => uploads.removeUpload(upload)}
-          >
-            <UploadOverlay upload={upload} onRetry={() => uploads.retryUpload(upload)} />
-          </PhotoTile>
-        ))}
-      </ScrollView>
+          ))}
+        </ScrollView>
+      </View>
       <PhotoSourceSheet
         uploads={uploads}
         isOpen={isSourceSheetOpen}

@@ -17,7 +17,10 @@ export function UploadOverlay({ upload, onRetry }: UploadOverlayProps) {
 
   if (!upload.hasFailed) {
     return (
-      <View className="absolute inset-0 justify-center bg-scrim/50 px-4">
+      <View className="absolute inset-0 justify-center gap-1 bg-scrim/60 px-4">
+        <Text aria-hidden variant="captionStrong" color="white" className="text-center">
+          {`${Math.round(upload.progress * 100)}%`}
+        </Text>
         <ProgressBar value={upload.progress} label={t('uploading')} />
       </View>
     );

@@ -19,8 +19,8 @@ UPLOAD_LIMIT = RateLimit(
     "photo_upload", 200, timedelta(days=1), "You’ve reached the limit of 200 photos a day. Try again tomorrow."
 )
 
-# A 25-megapixel PNG takes 100 MB once decoded, so a process decodes few images at a time.
-ENCODING_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="photo_encoding")
+# A transparent 25-megapixel image needs about 300 MB, so a process encodes one image at a time.
+ENCODING_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo_encoding")
 
 
 async def save_upload(
