@@ -79,3 +79,11 @@ async def test_evidence_is_never_cached(client, sign_in, uploader, photo):
     response = await client.get(f"/v1/evidence-photos/{photo.id}/original.jpg", headers=await sign_in(uploader))
 
     assert response.headers["cache-control"] == "private, no-store"
+
+
+async def test_evidence_cannot_be_attached_as_a_venue_photo(client, sign_in, uploader, photo):
+    body = {"name": "The Fern", "photoIds": [str(photo.id)]}
+
+    response = await client.post("/v1/venues", json=body, headers=await sign_in(uploader))
+
+    assert (response.status_code, response.json()["code"]) == (422, "photo_not_attachable")
