@@ -29,13 +29,13 @@ export function SocialLinksForm({ venueId, settings, header, children }: SocialL
       label={t('links.save')}
       onPress={() => void saveLinks()}
       isLoading={isSaving}
-      disabled={!hasChanges}
+
       className="flex-1"
     />
   );
 
   return (
-    <FormScreen header={header} actions={saveButton}>
+    <FormScreen header={header} actions={hasChanges ? saveButton : undefined}>
       {children}
       <SectionHeader title={t('links.title')} description={t('links.description')} />
       {platforms.map((platform) => (
