@@ -38,3 +38,18 @@ test('a typed handle is saved as a link', async ({ server, openApp }) => {
   );
   await expect(page.getByRole('button', { name: 'Save links' })).toBeHidden();
 });
+
+test('a disconnected Page stays as a plain link', async ({ server, openApp }) => {
+  const venue = await server.createVenue();
+  const page = await openApp(`/my-venues/${venue.id}/social`, { user: venue.owner });
+  await logInToFacebook(page, 'Connect Facebook Page');
+  await chooseFacebookPage(page, 'The Allotment Kitchen');
+  await expect(page.getByText('Synced', { exact: true })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Disconnect' }).click();
+  await page.getByRole('button', { name: 'Disconnect' }).last().click();
+
+  await expect(page.getByRole('textbox', { name: 'Facebook' })).toHaveValue(
+    'https://www.facebook.com/theallotmentkitchen',
+  );
+});
