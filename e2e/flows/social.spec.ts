@@ -47,6 +47,7 @@ test('a disconnected Page stays as a plain link', async ({ server, openApp }) =>
   await expect(page.getByText('Synced', { exact: true })).toBeVisible();
 
   await page.getByRole('button', { name: 'Disconnect' }).click();
+  await expect(page.getByText('Disconnect this Page?')).toBeVisible();
   await page.getByRole('button', { name: 'Disconnect' }).last().click();
 
   await expect(page.getByRole('textbox', { name: 'Facebook' })).toHaveValue(
