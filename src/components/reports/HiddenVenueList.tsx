@@ -11,7 +11,7 @@ import { useRestoreVenue } from '@/hooks/reports/useModerationActions';
 import { useHiddenVenues } from '@/hooks/reports/useModerationLists';
 import type { VenueSummary } from '@/lib/api/generated';
 import { showApiError } from '@/lib/api/showErrors';
-import { formatDate } from '@/lib/formatters';
+import { formatRelativeTime } from '@/lib/formatters';
 import { showSuccessToast } from '@/lib/toast';
 
 import { ModeratedVenueHeader } from './ModeratedVenueHeader';
@@ -42,7 +42,7 @@ export function HiddenVenueList() {
             <ModeratedVenueHeader
               venue={venue}
               postcode={postcode}
-              timeText={t('hiddenVenues.hiddenOn', { date: formatDate(hiddenAt) })}
+              timeText={t('hiddenVenues.hiddenAt', { time: formatRelativeTime(hiddenAt) })}
             />
             <Text color="textSecondary">{reason}</Text>
             <Button

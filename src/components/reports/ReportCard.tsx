@@ -43,7 +43,7 @@ export function ReportCard({ report, onAction }: ReportCardProps) {
       <ModeratedVenueHeader
         venue={venue}
         postcode={postcode}
-        timeText={t('queue.reportedAt', { time: formatRelativeTime(report.createdAt) })}
+        timeText={formatRelativeTime(report.createdAt)}
       />
       <View className="flex-row flex-wrap items-center gap-2">
         <StatusPill tone="accent" icon="flag-outline" label={t(`reasons.${report.reason}`)} />

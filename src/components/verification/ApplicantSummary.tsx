@@ -17,7 +17,7 @@ export function ApplicantSummary({ review }: { review: ApplicationReview }) {
       <CompactRow
         photo={venue.coverPhoto}
         title={venue.name}
-        subtitle={[venue.addressLine, venue.postcode].filter(Boolean).join(', ')}
+        subtitle={[venue.addressLine, venue.postcode].filter(Boolean).join('\n')}
         onPress={
           venue.isAvailable
             ? () => navigation.navigate('VenueDetail', { venueId: venue.id })

@@ -9,7 +9,7 @@ import type { QueuedApplication } from '@/lib/api/generated';
 import { formatRelativeTime } from '@/lib/formatters';
 
 export function ApplicationRow({ application }: { application: QueuedApplication }) {
-  const { t } = useTranslation(['verification', 'common']);
+  const { t } = useTranslation('verification');
   const navigation = useNavigation();
   const { id, venue, postcode, state, submittedAt, photoCount } = application;
 
@@ -17,7 +17,7 @@ export function ApplicationRow({ application }: { application: QueuedApplication
     <CompactRow
       photo={venue.coverPhoto}
       title={venue.name}
-      subtitle={[t(`common:venueTypes.${venue.type}`), postcode].filter(Boolean).join(' · ')}
+      subtitle={postcode ?? undefined}
       onPress={() => navigation.navigate('ApplicationReview', { applicationId: id })}
     >
       <View className="flex-row flex-wrap gap-1.5 self-stretch">

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView } from 'react-native';
 
@@ -12,7 +12,11 @@ interface EvidenceStripProps {
   photos: PhotoUrls[];
 }
 
-export function EvidenceStrip({ categoryName, photos }: EvidenceStripProps) {
+/** Memoised, because the review form renders again with every score. */
+export const EvidenceStrip = memo(function EvidenceStrip({
+  categoryName,
+  photos,
+}: EvidenceStripProps) {
   const { t } = useTranslation('verification');
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
 
@@ -55,4 +59,4 @@ export function EvidenceStrip({ categoryName, photos }: EvidenceStripProps) {
       />
     </>
   );
-}
+});

@@ -24,8 +24,8 @@ export function ScoreSelector({ control, category }: ScoreSelectorProps) {
 
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
-      {/* The negative margin keeps six 44 pt targets in one row on a 320 pt screen. */}
-      <View role="radiogroup" aria-label={label} className="-mx-2 flex-row">
+      {/* The wider negative margin keeps six 44 pt targets in one row on a 320 pt screen. */}
+      <View role="radiogroup" aria-label={label} className="-mx-2 flex-row min-[360px]:-mx-0.5">
         {RUBRIC_SCORES.map((score) => {
           const isSelected = score === selectedScore;
           return (
