@@ -46,7 +46,7 @@ test('acceptance check 5 and acceptance check 8: a diner completes a card and th
   await expect(dinerPage.getByText('Reward claimed')).toBeVisible();
   await expect(dinerPage.getByRole('img', { name: 'Reward QR code' })).toBeHidden();
 
-  await managerPage.getByRole('button', { name: 'Scan another' }).click();
+  await managerPage.getByRole('button', { name: 'Scan next' }).click();
   await scanQrCode(managerPage, rewardLink);
   await expect(managerPage.getByText('Already redeemed')).toBeVisible();
 });
@@ -110,9 +110,10 @@ test('the counter rotates its code, and withdraws one that it cannot replace', a
 }) => {
   const venue = await createStampingVenue(server);
   const page = await openApp('/stamp-cards', { user: venue.owner });
+  // The socket's `ready` event would also replace the code.
+  await page.routeWebSocket('**/v1/events', () => {});
   await page.clock.install();
   await page.goto(`/my-venues/${venue.id}/stamp-code`);
-  await page.waitForLoadState('networkidle');
   const firstLink = await decodeQrCode(page, 'Stamp QR code');
 
   await page.clock.fastForward(46_000);

@@ -74,7 +74,6 @@ test('scanner', async ({ server, openApp }) => {
 test('counter, settings and statistics', async ({ server, openApp }) => {
   const venue = await getDemoVenue(server);
   const page = await openApp(`/my-venues/${venue.id}/stamp-code`, { user: venue.owner });
-  await page.waitForLoadState('networkidle');
   await sendStamp(await server.createUser(), (await issueStampCode(venue)).nonce);
   await expect(page.getByText('Stamp 1 of 8')).toBeVisible();
   await captureScreen(page, 'loyalty-counter');
@@ -113,7 +112,7 @@ test('longest text', async ({ server, openApp }) => {
   await captureScreen(dinerPage, 'loyalty-long-reward-offline');
 
   const managerPage = await openApp(`/my-venues/${venue.id}/stamp-code`, { user: venue.owner });
-  await expect(managerPage.getByRole('img', { name: 'Stamp QR code' })).toBeVisible();
+  await expect(managerPage.getByText('Stamp 1 of 12')).toBeVisible();
   await captureScreen(managerPage, 'loyalty-long-counter');
   await managerPage.getByRole('button', { name: 'Scan reward' }).click();
   await scanQrCode(managerPage, `fernfork://reward?code=${card.rewardCode}`);

@@ -98,6 +98,8 @@ export function registerLoyaltyHandlers({ router, state }: HandlerContext) {
     return nextStampTime > state.getNow() ? nextStampTime.toISOString() : null;
   }
 
+  const getDinerName = (card: CardRow) => state.users.get(card.userId)?.displayName ?? null;
+
   function toCardDetail(card: CardRow): Api.StampCardDetail {
     const { userId, ...fields } = card;
     const venue = state.getVenue(card.venueId);
@@ -117,7 +119,12 @@ export function registerLoyaltyHandlers({ router, state }: HandlerContext) {
     };
   }
 
-  function addStamp(userId: string, { nonce, venueId }: Api.StampRequest): CardRow {
+  function toRecentStamp(card: CardRow): Api.RecentStamp {
+    const { id, stamps, stampsRequired, lastStampedAt } = toCardDetail(card);
+    return { id, stamps, stampsRequired, createdAt: lastStampedAt, dinerName: getDinerName(card) };
+  }
+
+  function addStamp(userId: string, { nonce, venueId, requestId }: Api.StampRequest): CardRow {
     const code = nonces.get(nonce);
     if (!code)
       throw new Refusal(404, {
@@ -137,6 +144,7 @@ export function registerLoyaltyHandlers({ router, state }: HandlerContext) {
       createdAt: state.getNow().toISOString(),
       issuedBy: venueId ? 'qr' : 'manual',
     });
+    cardsByRequestId.set(requestId, card);
     return card;
   }
 
@@ -150,12 +158,11 @@ export function registerLoyaltyHandlers({ router, state }: HandlerContext) {
     if (card.redeemedAt)
       throw new Refusal(409, { code: 'already_redeemed', message: 'Already redeemed' });
     card.redeemedAt = state.getNow().toISOString();
-    const dinerName = state.users.get(card.userId)?.displayName ?? null;
     return {
       cardId: card.id,
       state: 'redeemed',
       rewardText: card.rewardText,
-      dinerName,
+      dinerName: getDinerName(card),
       redeemedAt: card.redeemedAt,
     };
   }
@@ -177,7 +184,6 @@ export function registerLoyaltyHandlers({ router, state }: HandlerContext) {
     '/v1/stamps',
     ({ body, requireUser }) => {
       const card = cardsByRequestId.get(body.requestId) ?? addStamp(requireUser().id, body);
-      cardsByRequestId.set(body.requestId, card);
       return toCardDetail(card);
     },
   );
@@ -208,6 +214,17 @@ export function registerLoyaltyHandlers({ router, state }: HandlerContext) {
       template: templates.get(venueId) ?? null,
       collectingCardCount: cards.filter((card) => card.venueId === venueId && !isCardFull(card))
         .length,
+    }),
+  );
+
+  router.addRoute<Api.ListRecentStampsData, Api.ListRecentStampsResponse>(
+    'GET',
+    '/v1/venues/{venueId}/recent-stamps',
+    ({ path }) => ({
+      items: [...cardsByRequestId.values()]
+        .filter(({ venueId }) => venueId === path.venueId)
+        .map(toRecentStamp),
+      nextCursor: null,
     }),
   );
 

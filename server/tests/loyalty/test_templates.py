@@ -7,7 +7,7 @@ from tests.factories.base import add_member, create_venue
 from tests.factories.loyalty import create_card, create_reward
 
 OWNER_ROUTES = [("GET", "stamp-card-settings"), ("PUT", "stamp-card-template"), ("GET", "stamp-statistics")]
-MEMBER_ROUTES = [("POST", "stamp-codes"), ("POST", "redemptions")]
+MEMBER_ROUTES = [("POST", "stamp-codes"), ("GET", "recent-stamps"), ("POST", "redemptions")]
 
 
 async def test_new_venue_has_no_template(session, counter):

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
 import { TextField } from '@/components/shared/TextField';
@@ -16,6 +16,8 @@ export interface CodeEntryProps {
   onSubmit: (code: string) => void;
 }
 
+// Focusing during the opening transition displaces the sheet.
+const FOCUS_DELAY_MS = 400;
 const INPUT_STYLE = { fontFamily: fontFamilies.bodyStrong, fontSize: 22, letterSpacing: 4 };
 
 export function CodeEntryForm({
@@ -29,6 +31,12 @@ export function CodeEntryForm({
   const { t } = useTranslation('loyalty');
   const [code, setCode] = useState('');
   const [hasLengthError, setHasLengthError] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   function changeCode(text: string): void {
     setCode(text);
@@ -49,7 +57,7 @@ export function CodeEntryForm({
         value={code}
         onChangeText={changeCode}
         onSubmitEditing={submitCode}
-        autoFocus
+        ref={inputRef}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -8,6 +8,7 @@ import { Button } from '@/components/shared/Button';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { Header } from '@/components/shared/Header';
 import { InfoCard } from '@/components/shared/InfoCard';
+import { SectionHeader } from '@/components/shared/SectionHeader';
 import { Sheet } from '@/components/shared/Sheet';
 import { useCameraPermission } from '@/hooks/loyalty/useCameraPermission';
 import { useDistinctScans } from '@/hooks/loyalty/useDistinctScans';
@@ -40,6 +41,7 @@ export function CodeScanner({ title, hint, offlineHint, entry, onScan }: CodeSca
     const reason = hasCameraFailed ? 'failed' : permission === 'blocked' ? 'blocked' : 'denied';
     return (
       <FormScreen header={<Header title={title} />}>
+        <SectionHeader title={t('codeEntry.title')} />
         <CodeEntryForm {...entry} />
         <InfoCard
           icon="camera-outline"

@@ -8,7 +8,7 @@ import { describeCardStatus, type CardStatus } from '@/lib/loyalty/cardStatus';
 import { stampCardPalettes, type StampCardPalette } from '@/theme/stampCard';
 
 import { StampCardFace } from './StampCardFace';
-import { StubLabel } from './StampCardStub';
+import { StubLabel } from './StubLabel';
 
 const APPEARANCES: Record<CardStatus['kind'], { palette: StampCardPalette; icon: IconName }> = {
   collecting: { palette: stampCardPalettes.collecting, icon: 'leaf' },

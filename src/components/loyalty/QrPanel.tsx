@@ -4,12 +4,12 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { lightColors } from '@/theme/colors';
 
-const QUIET_ZONE_RATIO = 0.12;
+const QUIET_ZONE_RATIO = 0.13;
 const CORNER_CLASS_NAMES = [
-  'left-2 top-2 rounded-tl-chip border-l-[3px] border-t-[3px]',
-  'right-2 top-2 rounded-tr-chip border-r-[3px] border-t-[3px]',
-  'bottom-2 left-2 rounded-bl-chip border-b-[3px] border-l-[3px]',
-  'bottom-2 right-2 rounded-br-chip border-b-[3px] border-r-[3px]',
+  'left-1.5 top-1.5 rounded-tl-chip border-l-[3px] border-t-[3px]',
+  'right-1.5 top-1.5 rounded-tr-chip border-r-[3px] border-t-[3px]',
+  'bottom-1.5 left-1.5 rounded-bl-chip border-b-[3px] border-l-[3px]',
+  'bottom-1.5 right-1.5 rounded-br-chip border-b-[3px] border-r-[3px]',
 ];
 
 interface QrPanelProps {

@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
 import { Text } from '@/components/shared/Text';
-import type { RecentStamp } from '@/hooks/loyalty/useRecentStamps';
+import { useRecentStamps } from '@/hooks/loyalty/useRecentStamps';
+import type { RecentStamp } from '@/lib/api/generated';
 import { formatTime } from '@/lib/formatters';
 
-export function RecentStamps({ stamps }: { stamps: RecentStamp[] }) {
+export function RecentStamps({ venueId }: { venueId: string }) {
   const { t } = useTranslation('loyalty');
+  const stamps = useRecentStamps(venueId);
 
   return (
     <View aria-live="polite">
@@ -27,12 +29,9 @@ export function RecentStamps({ stamps }: { stamps: RecentStamp[] }) {
   );
 }
 
-function RecentStampRow({
-  stamp: { dinerName, stamps, stampsRequired, receivedAt },
-}: {
-  stamp: RecentStamp;
-}) {
+function RecentStampRow({ stamp }: { stamp: RecentStamp }) {
   const { t } = useTranslation('loyalty');
+  const { dinerName, stamps, stampsRequired, createdAt } = stamp;
   const isComplete = stamps === stampsRequired;
 
   return (
@@ -45,7 +44,7 @@ function RecentStampRow({
           ? t('counter.completedCard')
           : t('counter.stampNumber', { stamps, stampsRequired })
       }
-      value={formatTime(receivedAt)}
+      value={formatTime(createdAt)}
     />
   );
 }

@@ -10,6 +10,7 @@ import { CodeText } from './CodeText';
 import { QrPanel } from './QrPanel';
 
 const MAX_PANEL_SIZE = 232;
+const HEIGHT_RATIO = 0.36;
 
 export function RewardCodePanel({ rewardCode }: { rewardCode: string }) {
   const { t } = useTranslation('loyalty');
@@ -22,7 +23,7 @@ export function RewardCodePanel({ rewardCode }: { rewardCode: string }) {
       <QrPanel
         value={buildRewardLink(rewardCode)}
         label={t('detail.rewardQrLabel')}
-        size={Math.min(MAX_PANEL_SIZE, height * 0.3)}
+        size={Math.min(MAX_PANEL_SIZE, height * HEIGHT_RATIO)}
       />
       <View className="items-center">
         <CodeText code={rewardCode} color={textColor} />

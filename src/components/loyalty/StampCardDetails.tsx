@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/shared/ListGroup';
 import { ListRow } from '@/components/shared/ListRow';
 import { Notice } from '@/components/shared/Notice';
+import { useIsShortScreen } from '@/hooks/loyalty/useIsShortScreen';
 import type { StampCardDetail } from '@/lib/api/generated';
 
 import { DinerStampCard } from './DinerStampCard';
@@ -25,11 +26,17 @@ interface StampCardDetailsProps {
 export function StampCardDetails({ card, hasNewStamp }: StampCardDetailsProps) {
   const { t } = useTranslation('loyalty');
   const navigation = useNavigation();
+  const isShortScreen = useIsShortScreen();
   const noticeKey = getNoticeKey(card);
 
   return (
     <>
-      <DinerStampCard card={card} size="large" hasNewStamp={hasNewStamp && !card.redeemedAt}>
+      <DinerStampCard
+        card={card}
+        size={isShortScreen ? 'medium' : 'large'}
+        hasPhoto={!(isShortScreen && card.isRedeemable)}
+        hasNewStamp={hasNewStamp && !card.redeemedAt}
+      >
         {card.isRedeemable && card.rewardCode ? (
           <RewardCodePanel rewardCode={card.rewardCode} />
         ) : null}

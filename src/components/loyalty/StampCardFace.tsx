@@ -6,20 +6,21 @@ import { StyleSheet, View } from 'react-native';
 import { Photo, type PhotoSource } from '@/components/shared/Photo';
 import { Text } from '@/components/shared/Text';
 
-import { StampCardStub } from './StampCardStub';
+import { RewardHeadline } from './RewardHeadline';
 import { StampGrid, type StampGridProps } from './StampGrid';
+import { Ticket } from './Ticket';
 
-const PHOTO_CLASS_NAMES = { strip: 'h-28', medium: 'h-28', large: 'h-40' };
+const PHOTO_CLASS_NAMES = { strip: 'h-36', medium: 'h-36', large: 'h-44' };
+const FADE_LOCATIONS = [0.4, 0.55, 0.7, 0.84, 0.98] as const;
 
 interface StampCardFaceProps extends StampGridProps {
   title: string;
   rewardText: string;
   photo?: PhotoSource | null;
-  /** The content of the stub below the perforation. */
+  /** The content of the stub. */
   children: ReactNode;
 }
 
-/** The printed card. Its notches have the page's colour, so it sits directly on the page. */
 export function StampCardFace({
   title,
   rewardText,
@@ -28,44 +29,39 @@ export function StampCardFace({
   ...gridProps
 }: StampCardFaceProps) {
   const { stamps, stampsRequired, palette, size } = gridProps;
+  const { paper } = palette;
 
   return (
-    <View className="overflow-hidden rounded-sheet" style={{ backgroundColor: palette.paper }}>
+    <Ticket palette={palette} stub={children}>
       {photo && (
-        <View className={clsx('-mb-5', PHOTO_CLASS_NAMES[size])}>
+        <View className={clsx('-mb-6', PHOTO_CLASS_NAMES[size])}>
           <Photo photo={photo} className="flex-1" />
           <LinearGradient
-            colors={[
-              `${palette.paper}00`,
-              `${palette.paper}40`,
-              `${palette.paper}E6`,
-              palette.paper,
-            ]}
-            locations={[0.3, 0.55, 0.85, 0.98]}
+            colors={[`${paper}00`, `${paper}26`, `${paper}80`, `${paper}E6`, paper]}
+            locations={FADE_LOCATIONS}
             style={StyleSheet.absoluteFill}
           />
         </View>
       )}
       <View className={clsx('gap-3 px-4 pb-4', !photo && 'pt-4')}>
-        <View className="flex-row items-end gap-3 px-1">
-          <View className="flex-1 gap-0.5">
-            <Text variant="label" numberOfLines={2} style={{ color: palette.ink }}>
+        <View className="gap-1 px-1">
+          <View className="flex-row items-center gap-3">
+            <Text
+              variant="label"
+              numberOfLines={2}
+              className="flex-1"
+              style={{ color: palette.ink }}
+            >
               {title}
             </Text>
-            <Text
-              variant={size === 'large' && rewardText.length <= 40 ? 'headline' : 'title'}
-              color="white"
-            >
-              {rewardText}
-            </Text>
+            <View className="rounded-full bg-white/15 px-2.5 py-0.5">
+              <Text variant="label" color="white">{`${stamps}/${stampsRequired}`}</Text>
+            </View>
           </View>
-          <View className="rounded-full bg-white/15 px-3 py-1">
-            <Text variant="label" color="white">{`${stamps}/${stampsRequired}`}</Text>
-          </View>
+          <RewardHeadline text={rewardText} isLarge={size === 'large'} />
         </View>
         <StampGrid {...gridProps} />
       </View>
-      <StampCardStub palette={palette}>{children}</StampCardStub>
-    </View>
+    </Ticket>
   );
 }

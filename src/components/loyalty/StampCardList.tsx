@@ -82,10 +82,7 @@ function CardItem({ card }: { card: StampCardDetail }) {
       subtitle={card.venue.name}
       onPress={openCard}
     >
-      <StatusPill
-        icon="checkmark"
-        label={t('list.redeemedOn', { date: formatShortDate(card.redeemedAt) })}
-      />
+      <StatusPill label={t('list.redeemedOn', { date: formatShortDate(card.redeemedAt) })} />
       {!card.venue.isAvailable && <StatusPill label={t('common:unavailable')} />}
     </CompactRow>
   );

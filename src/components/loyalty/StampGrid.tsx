@@ -8,7 +8,7 @@ import { StampAnimation } from './StampAnimation';
 import { EmptyStampMark, StampMark } from './StampMark';
 
 const SIZES = {
-  strip: { maxStampSize: 40, padding: 1 },
+  strip: { maxStampSize: 48, padding: 1.5 },
   medium: { maxStampSize: 56, padding: 3 },
   large: { maxStampSize: 72, padding: 4 },
 };

@@ -6,7 +6,7 @@ import { MAX_REWARD_TEXT_LENGTH, type TemplateValues } from '@/lib/loyalty/templ
 import { stampCardPalettes } from '@/theme/stampCard';
 
 import { StampCardFace } from './StampCardFace';
-import { StubLabel } from './StampCardStub';
+import { StubLabel } from './StubLabel';
 
 const PREVIEW_STAMP_COUNT = 3;
 

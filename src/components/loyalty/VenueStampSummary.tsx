@@ -9,7 +9,7 @@ import { stampCardPalettes } from '@/theme/stampCard';
 
 import { DinerStampCard } from './DinerStampCard';
 import { StampCardFace } from './StampCardFace';
-import { StubLabel } from './StampCardStub';
+import { StubLabel } from './StubLabel';
 
 interface VenueStampSummaryProps {
   venueId: string;

@@ -1,33 +1,26 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
 
 import { useLiveEvent } from '@/hooks/liveUpdates/useLiveEvent';
+import type { RecentStamp } from '@/lib/api/generated';
+import { listRecentStampsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { useServices } from '@/services/ServicesContext';
 
-const MAX_RECENT_STAMP_COUNT = 3;
+// Removes old stamps from the screen, and shows new ones while live updates are down.
+const REFETCH_INTERVAL_MS = 60_000;
 
-interface StampAddedData {
-  dinerName: string | null;
-  stamps: number;
-  stampsRequired: number;
-}
-
-export interface RecentStamp extends StampAddedData {
-  id: string;
-  receivedAt: number;
-}
-
-/** Returns the venue's latest stamps since the screen opened, newest first. */
 export function useRecentStamps(venueId: string): RecentStamp[] {
   const { haptics } = useServices();
-  const [stamps, setStamps] = useState<RecentStamp[]>([]);
-
-  useLiveEvent<StampAddedData>('stamp_added', (event) => {
-    if (event.venueId !== venueId) return;
-    const stamp = { ...event.data, id: randomUUID(), receivedAt: Date.now() };
-    haptics.playHaptic('impact');
-    setStamps((earlierStamps) => [stamp, ...earlierStamps].slice(0, MAX_RECENT_STAMP_COUNT));
+  const { data, refetch } = useQuery({
+    ...listRecentStampsOptions({ path: { venueId } }),
+    gcTime: 0,
+    refetchInterval: REFETCH_INTERVAL_MS,
   });
 
-  return stamps;
+  useLiveEvent('stamp_added', (event) => {
+    if (event.venueId !== venueId) return;
+    haptics.playHaptic('impact');
+    void refetch();
+  });
+
+  return data?.items ?? [];
 }

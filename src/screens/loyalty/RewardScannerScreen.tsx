@@ -29,7 +29,7 @@ export function RewardScannerScreen({ route, navigation }: RootScreenProps<'Rewa
             <Button
               className="flex-1"
               variant="neutral"
-              label={t('rewardScanner.scanAnother')}
+              label={t('rewardScanner.scanNext')}
               onPress={clearRedemption}
             />
             <Button

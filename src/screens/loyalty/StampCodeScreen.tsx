@@ -11,7 +11,6 @@ import { Header } from '@/components/shared/Header';
 import { QueryView } from '@/components/shared/QueryView';
 import { ScrollScreen } from '@/components/shared/ScrollScreen';
 import { useBrightScreen } from '@/hooks/loyalty/useBrightScreen';
-import { useRecentStamps } from '@/hooks/loyalty/useRecentStamps';
 import { useRotatingStampCode } from '@/hooks/loyalty/useRotatingStampCode';
 import { getRefusal } from '@/lib/api/errors';
 import type { RootScreenProps } from '@/lib/routeParams';
@@ -22,7 +21,6 @@ export function StampCodeScreen({ route, navigation }: RootScreenProps<'StampCod
   const { t } = useTranslation('loyalty');
   const isSignedIn = useIsSignedIn();
   const query = useRotatingStampCode(venueId);
-  const recentStamps = useRecentStamps(venueId);
   const refusalCode = getRefusal(query.error)?.code;
   useBrightScreen();
 
@@ -56,7 +54,7 @@ export function StampCodeScreen({ route, navigation }: RootScreenProps<'StampCod
           {(code) => (
             <>
               <StampCodePanel code={code} />
-              <RecentStamps stamps={recentStamps} />
+              <RecentStamps venueId={venueId} />
             </>
           )}
         </QueryView>

@@ -50,7 +50,7 @@ test('acceptance check 8: a reward is handed over once, then "Already redeemed"'
   expect(await screen.findByText('For Priya')).toBeOnTheScreen();
   expect(screen.getByText('Free coffee')).toBeOnTheScreen();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Scan another' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Scan next' }));
   await scanText(rewardLink);
   expect(await screen.findByText('Already redeemed')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { createTestServices, emitLiveEvent, renderApp } from '@dev/testing';
 import { scanText, startLoyaltyServer } from '@dev/testing/loyalty';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { StampRequest } from '@/lib/api/generated';
 import { buildRewardLink, buildStampLink, formatCode } from '@/lib/loyalty/codes';
@@ -162,26 +162,20 @@ describe('stamp cards', () => {
 });
 
 describe('counter', () => {
-  test('only the stamps of this venue are confirmed', async () => {
-    const { server, owner, venue } = await startLoyaltyServer();
+  test('a live event confirms the stamp by name', async () => {
+    const { server, diner, owner, venue } = await startLoyaltyServer();
     await renderApp(server, { user: owner, path: `/my-venues/${venue.id}/stamp-code` });
-    await screen.findByRole('img', { name: 'Stamp QR code' });
+    await waitFor(() =>
+      expect(server.getRequests('GET', `/v1/venues/${venue.id}/recent-stamps`)).toHaveLength(1),
+    );
+    server.loyalty.addStamp(diner.id, {
+      nonce: server.loyalty.issueCode(venue.id).nonce,
+      requestId: 'scan-1',
+    });
 
-    for (const [venueId, dinerName] of [
-      [venue.id, 'Priya'],
-      ['another-venue', 'Tom'],
-    ]) {
-      act(() =>
-        emitLiveEvent({
-          type: 'stamp_added',
-          venueId,
-          data: { dinerName, stamps: 2, stampsRequired: 5 },
-        }),
-      );
-    }
+    act(() => emitLiveEvent({ type: 'stamp_added', venueId: venue.id }));
 
-    expect(screen.getByText('Priya')).toBeOnTheScreen();
-    expect(screen.queryByText('Tom')).toBeNull();
+    expect(await screen.findByText('Priya')).toBeOnTheScreen();
   });
 
   test('the display is bright and awake until the screen closes', async () => {

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fernfork.core.rate_limits import UNKNOWN_CODE_LIMIT, check_rate_limit, record_rate_limit_hit
 from fernfork.loyalty.errors import AlreadyRedeemedError, RewardCodeUnknownError, RewardWrongVenueError
-from fernfork.loyalty.live_events import publish_redemption
+from fernfork.loyalty.live_events import publish_card_change
 from fernfork.loyalty.models import StampCard, StampCardState
 from fernfork.loyalty.schemas import Redemption, RedemptionRequest
 from fernfork.users.models import User
@@ -21,7 +21,7 @@ async def redeem_card(
         card.state = StampCardState.REDEEMED
         card.redeemed_at = now
         card.redemption_request_id = request.request_id
-        await publish_redemption(session, card)
+        await publish_card_change(session, card, "reward_redeemed")
     elif card.redemption_request_id != request.request_id:
         raise AlreadyRedeemedError
     return Redemption(

@@ -7,8 +7,10 @@ from fernfork.core.dependencies import DatabaseSession, Now
 from fernfork.core.schemas import Page
 from fernfork.loyalty.cards import count_cards, get_card_detail, list_cards
 from fernfork.loyalty.models import StampCardState, StampCardTemplate
+from fernfork.loyalty.recent_stamps import find_recent_stamps
 from fernfork.loyalty.redemption import redeem_card
 from fernfork.loyalty.schemas import (
+    RecentStamp,
     Redemption,
     RedemptionRequest,
     StampCardDetail,
@@ -63,6 +65,12 @@ async def update_stamp_card_template(
 @router.post("/venues/{venueId}/stamp-codes")
 async def create_stamp_code(access: MemberAccess, session: DatabaseSession, now: Now) -> StampCode:
     return await issue_stamp_code(session, access.venue, now)
+
+
+@router.get("/venues/{venueId}/recent-stamps")
+async def list_recent_stamps(access: MemberAccess, session: DatabaseSession, now: Now) -> Page[RecentStamp]:
+    """The latest three stamps of the last 15 minutes, newest first, for the counter screen."""
+    return Page(items=await find_recent_stamps(session, access.venue.id, now))
 
 
 @router.post("/venues/{venueId}/redemptions")

@@ -114,6 +114,14 @@ class Redemption(Schema):
     redeemed_at: datetime
 
 
+class RecentStamp(Schema):
+    id: UUID
+    created_at: datetime
+    diner_name: str | None
+    stamps: int
+    stamps_required: int
+
+
 class DailyStampCount(Schema):
     date: date
     stamp_count: int

@@ -9,7 +9,7 @@ from fernfork.core.errors import UnauthenticatedError
 from fernfork.core.rate_limits import UNKNOWN_CODE_LIMIT, check_rate_limit, record_rate_limit_hit
 from fernfork.loyalty import errors
 from fernfork.loyalty.cards import STAMP_INTERVAL
-from fernfork.loyalty.live_events import publish_stamp
+from fernfork.loyalty.live_events import publish_card_change
 from fernfork.loyalty.models import StampCard, StampCardState, StampCardTemplate, StampEvent, StampSource, VenueCode
 from fernfork.loyalty.schemas import REWARD_CODE_LENGTH, StampRequest
 from fernfork.loyalty.templates import require_active_template
@@ -52,7 +52,7 @@ async def add_stamp(session: AsyncSession, diner: User, request: StampRequest, n
     )
     if card.stamps == card.stamps_required:
         await complete_card(session, card, now)
-    await publish_stamp(session, card, diner)
+    await publish_card_change(session, card, "stamp_added")
     return card.id
 
 
