@@ -17,9 +17,11 @@ beforeEach(async () => {
   // Responses arrive over a real socket, so state also changes outside act(). Tests await the result.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   resetStores();
-  toast.dismiss();
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });
 
-afterEach(stopTestServers);
+afterEach(async () => {
+  await stopTestServers();
+  toast.dismiss();
+});
