@@ -73,7 +73,7 @@ export function TabBar({ state, descriptors, navigation, insets, onScanPress }: 
           className="rounded-full bg-surface p-1 active:opacity-80"
         >
           <View className="h-14 w-14 items-center justify-center rounded-full bg-primary">
-            <Icon name="qr-code" size={24} color="onPrimary" />
+            <Icon name="scan" size={26} color="onPrimary" />
           </View>
         </Pressable>
       </View>

@@ -28,8 +28,7 @@ export function FilterBar() {
       {filterCount > 0 && (
         <Chip
           role="button"
-          icon="close"
-          label={String(filterCount)}
+          label={t('filters.clearShort', { filterCount })}
           aria-label={t('filters.clear', { count: filterCount })}
           isSelected={false}
           onPress={clearFilters}
