@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
-import { Image, type ImageContentFit } from 'expo-image';
-import { useState } from 'react';
+import { Image, type ImageContentFit, type ImageSource } from 'expo-image';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { resolveApiUrl } from '@/lib/api/client';
@@ -29,6 +29,14 @@ interface PhotoProps {
   className?: string;
 }
 
+function createSource(url: string, accessToken: string | null): ImageSource {
+  const uri = resolveApiUrl(url);
+  // Only our own API may receive the access token.
+  return accessToken && url.startsWith('/')
+    ? { uri, headers: { Authorization: `Bearer ${accessToken}` } }
+    : { uri };
+}
+
 export function Photo({
   photo,
   size = 'card',
@@ -40,9 +48,11 @@ export function Photo({
   const accessToken = useSessionStore((state) => (isPrivate ? state.accessToken : null));
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const url = photo ? (photo[URL_KEYS[size]] ?? photo.url) : null;
-  // Only our own API may receive the access token.
-  const headers =
-    accessToken && url?.startsWith('/') ? { Authorization: `Bearer ${accessToken}` } : undefined;
+  // A new source object with headers makes expo-image fetch the photo again.
+  const source = useMemo(
+    () => (url === null ? null : createSource(url, accessToken)),
+    [url, accessToken],
+  );
 
   return (
     <View
@@ -59,13 +69,13 @@ export function Photo({
         <Image
           accessible={false}
           accessibilityLabel=""
-          source={{ uri: resolveApiUrl(url), headers }}
+          source={source}
           placeholder={photo?.blurhash ? { blurhash: photo.blurhash } : undefined}
           contentFit={contentFit}
           placeholderContentFit={contentFit}
           cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
           recyclingKey={url}
-          transition={150}
+          transition={isPrivate ? 0 : 150}
           onError={() => setFailedUrl(url)}
           onLoad={() => setFailedUrl(null)}
           style={StyleSheet.absoluteFill}
