@@ -1,5 +1,6 @@
 import type { FakeUser } from '@dev/fakeServer/state';
 import { createTestServices, renderApp, startTestServer } from '@dev/testing';
+import { pressButton } from '@dev/testing/pressButton';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 async function openProfile(userValues: Partial<FakeUser> = {}) {
@@ -9,10 +10,6 @@ async function openProfile(userValues: Partial<FakeUser> = {}) {
   const app = await renderApp(server, { user, services, path: '/profile' });
   await screen.findByRole('heading', { name: 'Nia' });
   return { server, services, user, app };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function enterDisplayName(displayName: string) {

@@ -1,5 +1,6 @@
 import type { FakeUser } from '@dev/fakeServer/state';
 import { createTestServices, renderApp, startTestServer } from '@dev/testing';
+import { pressButton } from '@dev/testing/pressButton';
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { usePendingFavouritesStore } from '@/stores/pendingFavourites';
@@ -24,10 +25,6 @@ async function createFixture(userValues: Partial<FakeUser> = {}) {
       server.auth.approveSignIn(openAuthSession.mock.lastCall?.[0] ?? '', user),
     countExchanges: () => server.getRequests('POST', '/oauth/token').length,
   };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function waitUntilBrowserCloses(services: ReturnType<typeof createTestServices>) {
