@@ -25,6 +25,7 @@ DINER_VISITS = {
     "Tamarind Leaf": (5, 300),
 }
 REGULAR_COUNTS = {"The Green Table": 60, "Moss & Bean": 25}
+REGULAR_NAMES = ["Amara", "Ben", "Carys", "Dev", "Ewan", "Freya", "Hana", "Idris", "Jo", "Kofi"]
 REDEMPTION_DELAY = timedelta(days=4)
 
 
@@ -41,8 +42,10 @@ async def seed_loyalty(session: AsyncSession, runtime: Runtime) -> None:
     for venue_name, regular_count in REGULAR_COUNTS.items():
         venue = await get_demo_venue(session, venue_name)
         for _ in range(regular_count):
-            regular = User(id=uuid4(), email=f"regular-{uuid4().hex[:8]}@example.org", created_at=now)
+            email = f"regular-{uuid4().hex[:8]}@example.org"
+            regular = User(email=email, display_name=generator.choice(REGULAR_NAMES), created_at=now)
             session.add(regular)
+            await session.flush()
             day_offsets = generator.sample(range(40), generator.choice([1, 1, 1, 2, 3, 5, 9, 12]))
             times = [now - timedelta(days=days, minutes=generator.randint(5, 180)) for days in day_offsets]
             await add_visits(session, regular, venue, times, now)
@@ -57,7 +60,6 @@ async def create_hidden_venue(session: AsyncSession, now: datetime) -> Venue:
 
 
 async def add_visits(session: AsyncSession, user: User, venue: Venue, times: list[datetime], now: datetime) -> None:
-    await session.flush()
     template = await session.get_one(StampCardTemplate, venue.id)
     times = sorted(times)
     for start in range(0, len(times), template.stamps_required):

@@ -2,13 +2,10 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { subscribeToLiveEvents, type LiveEvent } from '@/lib/liveUpdates/events';
 
-/** Calls `handler` for each server event of `type`. `Data` is the payload that the server sends. */
-export function useLiveEvent<Data = Record<string, unknown>>(
-  type: string,
-  handler: (event: LiveEvent<Data>) => void,
-): void {
+/** Calls `handler` for each server event of `type`. */
+export function useLiveEvent(type: string, handler: (event: LiveEvent) => void): void {
   const handleEvent = useEffectEvent((event: LiveEvent) => {
-    if (event.type === type) handler(event as LiveEvent<Data>);
+    if (event.type === type) handler(event);
   });
 
   useEffect(() => subscribeToLiveEvents((event) => handleEvent(event)), []);

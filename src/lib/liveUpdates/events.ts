@@ -1,7 +1,7 @@
-export interface LiveEvent<Data = Record<string, unknown>> {
+export interface LiveEvent {
   type: string;
   venueId: string | null;
-  data: Data;
+  data: Record<string, unknown>;
 }
 
 type LiveEventListener = (event: LiveEvent) => void;
