@@ -17,13 +17,14 @@ export function ApplicantSummary({ review }: { review: ApplicationReview }) {
       <CompactRow
         photo={venue.coverPhoto}
         title={venue.name}
-        subtitle={[venue.addressLine, venue.postcode].filter(Boolean).join('\n')}
+        subtitle={venue.addressLine ?? undefined}
         onPress={
           venue.isAvailable
             ? () => navigation.navigate('VenueDetail', { venueId: venue.id })
             : undefined
         }
       >
+        <Text color="textMuted">{venue.postcode}</Text>
         <Text variant="caption" color="textMuted">
           {t('queue.waitingFor', { time: formatRelativeTime(application.submittedAt) })}
         </Text>
