@@ -10,7 +10,7 @@
   --text-muted: #5c5f5e;
   --primary: #296c24;
   --on-primary: #ffffff;
-  --primary-container: #caffbb;
+  --primary-container: #ddf3d5;
   --on-primary-container: #0a530c;
   --error: #ba1a1a;
   --error-container: #ffdad6;
@@ -18,7 +18,7 @@
 
 @media (prefers-color-scheme: dark) {
   :root {
-    --gradient: linear-gradient(135deg, #003a03, #1c2a18 50%, #4f2500);
+    --gradient: linear-gradient(135deg, #21451e, #4f2500);
     --surface: #2e3131;
     --surface-muted: #454747;
     --border: #454747;
@@ -28,8 +28,8 @@
     --text-muted: #c5c7c6;
     --primary: #90d882;
     --on-primary: #003a03;
-    --primary-container: #003a03;
-    --on-primary-container: #90d882;
+    --primary-container: #21451e;
+    --on-primary-container: #abf59b;
     --error: #ffb4ab;
     --error-container: #690005;
   }

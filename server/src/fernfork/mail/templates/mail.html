@@ -11,7 +11,7 @@
         body { background: #191c1c !important; color: #e1e3e2 !important; }
         .card { background: #2e3131 !important; border-color: #454747 !important; }
         .brand { color: #90d882 !important; }
-        .code { background: #003a03 !important; color: #90d882 !important; }
+        .code { background: #21451e !important; color: #abf59b !important; }
         .quotation { background: #454747 !important; }
         .footer { color: #c5c7c6 !important; }
       }
@@ -26,7 +26,7 @@
           <p style="margin: 0 0 16px">{{ paragraph }}</p>
         {% endfor %}
         {% if code %}
-          <p class="code" style="margin: 0 0 16px; padding: 16px 0; border-radius: 14px; background: #caffbb; color: #0a530c; font-size: 28px; font-weight: 700; letter-spacing: 4px; text-align: center">{{ code }}</p>
+          <p class="code" style="margin: 0 0 16px; padding: 16px 0; border-radius: 14px; background: #ddf3d5; color: #0a530c; font-size: 28px; font-weight: 700; letter-spacing: 4px; text-align: center">{{ code }}</p>
         {% endif %}
         {% if quotation %}
           <blockquote class="quotation" style="margin: 0 0 16px; padding: 12px 16px; border-radius: 14px; background: #f0f1f0; white-space: pre-line">{{ quotation }}</blockquote>
