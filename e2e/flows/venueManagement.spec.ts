@@ -5,8 +5,8 @@ import { addFavourite, getVenueTeam, listMyVenues } from '@/lib/api/generated';
 import { expect, SAMPLE_PHOTO_PATH, test } from '../support';
 
 // No other test or demo venue is at this postcode, so these venues are the first in Discover.
-const POSTCODE = 'EH9 1AA';
-const POSITION = { lat: 55.9383, lng: -3.2012 };
+const POSTCODE = 'EH9 1AF';
+const POSITION = { lat: 55.9346, lng: -3.1936 };
 
 async function clickButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();

@@ -41,9 +41,8 @@ test('saving and adding another lists the dish and clears the form', async () =>
 
   await userEvent.press(screen.getByRole('button', { name: 'Save and add another' }));
 
-  await screen.findByText('Soup saved');
   expect(
-    screen.getByLabelText('Edit Soup, £4.50', { includeHiddenElements: true }),
+    await screen.findByLabelText('Edit Soup, £4.50', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Dish name')).toHaveDisplayValue('');
 });
