@@ -2,7 +2,7 @@ import { createMenu, getVenue } from '@/lib/api/generated';
 
 import { expect, test } from '../support';
 
-test('an owner adds a menu with a dish and moves it first, and diners get it', async ({
+test('an owner adds a menu with two dishes and moves it first, and diners get it', async ({
   server,
   openApp,
 }) => {
@@ -21,6 +21,11 @@ test('an owner adds a menu with a dish and moves it first, and diners get it', a
   await page.getByRole('switch', { name: 'Vegan' }).click();
   await page.getByRole('radio', { name: 'Contains…' }).click();
   await page.getByRole('checkbox', { name: 'Celery' }).click();
+  await page.getByRole('button', { name: 'Save and add another' }).click();
+  await expect(page.getByLabel('Dish name')).toHaveValue('');
+  await expect(page.getByLabel('Dish name')).toBeInViewport();
+  await page.getByLabel('Dish name').fill('Toast');
+  await page.getByLabel('Price').fill('80p');
   await page.getByRole('button', { name: 'Save dish' }).click();
   await page.getByRole('button', { name: 'Options for Lunch' }).click();
   await page.getByRole('button', { name: 'Move up' }).click();
@@ -29,6 +34,7 @@ test('an owner adds a menu with a dish and moves it first, and diners get it', a
   const { data: detail } = await getVenue({ client: server.client, path });
   expect(detail.menus[0]?.dishes).toMatchObject([
     { name: 'Leek soup', pricePence: 435, tags: ['vegan'], allergens: ['celery'] },
+    { name: 'Toast', pricePence: 80, tags: [], allergens: null },
   ]);
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByText('3 of 7 done')).toBeVisible();

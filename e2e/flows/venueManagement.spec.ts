@@ -41,6 +41,29 @@ test('acceptance check 4: a new owner publishes once there is a photo, and diner
   await expect(dinerPage.getByText('Marchmont Larder')).toBeVisible();
 });
 
+test('a town completes the street address, and an unknown postcode is refused beside its field', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp('/venue-editor', { user: await server.createUser() });
+  const postcodeField = page.getByLabel('Postcode', { exact: true });
+  await page.getByLabel('Venue name').fill('Harbour Canteen');
+  await page.getByLabel('Street address').fill('2 Quay Street');
+
+  await postcodeField.fill('bristol');
+  await page
+    .getByRole('button', { name: /^Bristol,/ })
+    .first()
+    .click();
+  await postcodeField.fill('ZZ9 9ZZ');
+  await clickButton(page, 'Save draft');
+
+  await expect(
+    page.getByRole('alert').filter({ hasText: 'Address not found' }).first(),
+  ).toBeInViewport();
+  await expect(page.getByLabel('Street address')).toHaveValue('2 Quay Street, Bristol');
+});
+
 test('hiding a venue removes it from Discover and marks its favourites Unavailable', async ({
   server,
   openApp,

@@ -23,7 +23,7 @@ test('venue list and dashboards of the demo manager', async ({ server, openApp }
   const venueId = items.find(({ name }) => name === 'The Green Table')?.id;
   await page.goto(`/my-venues/${venueId}`);
   await page.getByRole('button', { name: 'Delete venue' }).waitFor();
-  await captureScreen(page, 'venues-dashboard', { height: 2200 });
+  await captureScreen(page, 'venues-dashboard', { height: 2000 });
 
   await page.getByRole('button', { name: 'Delete venue' }).click();
   await page.getByRole('button', { name: 'Delete for good' }).waitFor();
@@ -31,7 +31,7 @@ test('venue list and dashboards of the demo manager', async ({ server, openApp }
 
   await page.goto(`/venue-editor?venueId=${venueId}`);
   await page.getByRole('button', { name: /^Friday, / }).click();
-  await captureScreen(page, 'venues-editor', { height: 3100 });
+  await captureScreen(page, 'venues-editor', { height: 3450 });
 });
 
 test('signed-out, empty and offline lists', async ({ server, openApp }) => {

@@ -33,8 +33,8 @@ export function registerMenusHandlers({ router }: HandlerContext) {
   router.addRoute<CreateDishData, CreateDishResponse>(
     'POST',
     '/v1/venues/{venueId}/menus/{menuId}/dishes',
-    ({ path, body }) => {
-      const dish = { id: randomUUID(), description: null, tags: [], allergens: null, ...body };
+    ({ path, body: { requestId: _requestId, ...fields } }) => {
+      const dish = { id: randomUUID(), description: null, tags: [], allergens: null, ...fields };
       listMenus(path.venueId)
         .find(({ id }) => id === path.menuId)
         ?.dishes.push(dish);

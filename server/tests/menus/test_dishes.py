@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.factories.venues import create_menu
@@ -66,3 +68,12 @@ async def test_menu_with_200_dishes_takes_no_more(owner_client, session, owned_v
     response = await owner_client.post(get_dishes_path(full_menu), json=SOUP)
 
     assert (response.status_code, response.json()["message"]) == (409, "A menu can have up to 200 dishes.")
+
+
+async def test_retry_after_a_lost_response_creates_no_second_dish(owner_client, menu):
+    body = SOUP | {"requestId": str(uuid4())}
+    await owner_client.post(get_dishes_path(menu), json=body)
+
+    await owner_client.post(get_dishes_path(menu), json=body | {"name": "Leek soup"})
+
+    assert [dish["name"] for dish in await list_dishes(owner_client, menu)] == ["Dish 0", "Leek soup"]

@@ -1,4 +1,5 @@
 import asyncio
+from uuid import uuid4
 
 import pytest
 
@@ -75,3 +76,13 @@ async def test_parallel_requests_stop_at_20_menus(owner_client, session, owned_v
 
     messages = {response.json().get("message") for response in responses}
     assert messages == {None, "A venue can have up to 20 menus."}
+
+
+async def test_retry_after_a_lost_response_creates_no_second_menu(owner_client, venue_path):
+    body = {"name": "Lunch", "requestId": str(uuid4())}
+    await owner_client.post(f"{venue_path}/menus", json=body)
+
+    response = await owner_client.post(f"{venue_path}/menus", json=body)
+
+    assert response.status_code == 201
+    assert await list_menu_names(owner_client, venue_path) == ["Lunch"]

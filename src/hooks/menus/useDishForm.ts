@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +15,8 @@ import { useMenuCallbacks } from './useMenus';
 /** Edits `dish`, or adds a dish to the menu when it is absent. */
 export function useDishForm(venueId: string, menuId: string, dish: DishDetail | undefined) {
   const { t } = useTranslation('menus');
+  // One ID per dish, so that retrying a save whose response was lost adds no duplicate.
+  const [requestId, setRequestId] = useState(randomUUID);
   const form = useForm({
     resolver: zodResolver(dishFormSchema),
     defaultValues: createDishFormValues(dish),
@@ -22,7 +26,7 @@ export function useDishForm(venueId: string, menuId: string, dish: DishDetail | 
       const path = { venueId, menuId };
       await (dish
         ? updateDish({ path: { ...path, dishId: dish.id }, body })
-        : createDish({ path, body }));
+        : createDish({ path, body: { ...body, requestId } }));
     },
     ...useMenuCallbacks(venueId, { showError: (error) => showFormErrors(error, form) }),
   });
@@ -32,6 +36,7 @@ export function useDishForm(venueId: string, menuId: string, dish: DishDetail | 
       mutate(body, {
         onSuccess: () => {
           showSuccessToast(t('dish.saved', { name: body.name }));
+          setRequestId(randomUUID());
           onSaved();
         },
       }),

@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -19,6 +21,7 @@ export function useMenuNameForm(
   menu: MenuDetail | undefined,
   onSaved: () => void,
 ) {
+  const [requestId] = useState(randomUUID);
   const form = useForm({
     resolver: zodResolver(menuNameSchema),
     defaultValues: { name: menu?.name ?? '' },
@@ -26,7 +29,7 @@ export function useMenuNameForm(
   const { mutate, isPending } = useMutation({
     mutationFn: async (body: { name: string }) => {
       if (menu) await updateMenu({ path: { venueId, menuId: menu.id }, body });
-      else await createMenu({ path: { venueId }, body });
+      else await createMenu({ path: { venueId }, body: { ...body, requestId } });
     },
     ...useMenuCallbacks(venueId, { showError: (error) => showFormErrors(error, form) }),
   });

@@ -5,6 +5,7 @@ from fernfork.core.schemas import Page
 from fernfork.menus.dependencies import OwnedDish, OwnedMenu
 from fernfork.menus.queries import list_menus
 from fernfork.menus.schemas import (
+    DishCreateRequest,
     DishDetail,
     DishRequest,
     MenuCreateRequest,
@@ -48,7 +49,7 @@ async def delete_menu(menu: OwnedMenu, session: DatabaseSession) -> None:
 
 
 @router.post("/menus/{menuId}/dishes", status_code=status.HTTP_201_CREATED)
-async def create_dish(menu: OwnedMenu, body: DishRequest, session: DatabaseSession) -> DishDetail:
+async def create_dish(menu: OwnedMenu, body: DishCreateRequest, session: DatabaseSession) -> DishDetail:
     return DishDetail.model_validate(await add_dish(session, menu, body))
 
 

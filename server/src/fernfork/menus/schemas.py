@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints, ValidationInfo, field_validator
 
+from fernfork.core.request_ids import CreationRequestId
 from fernfork.core.schemas import RequestSchema, Schema
 from fernfork.menus.models import Allergen, DishTag
 from fernfork.venues.fields import EmptyToNone, Name
@@ -35,6 +36,7 @@ class MenuDetail(Schema):
 class MenuCreateRequest(RequestSchema):
     name: Name
     active: bool = True
+    request_id: CreationRequestId = None
 
 
 class MenuUpdateRequest(RequestSchema):
@@ -69,3 +71,7 @@ class DishRequest(RequestSchema):
         if animal_allergens and DishTag.VEGAN in info.data.get("tags", []):
             raise ValueError(f"A vegan dish can’t contain {' or '.join(animal_allergens)}.")
         return [allergen for allergen in Allergen if allergen in allergens]
+
+
+class DishCreateRequest(DishRequest):
+    request_id: CreationRequestId = None

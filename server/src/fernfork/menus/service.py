@@ -2,23 +2,38 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import selectinload
 
 from fernfork.core.errors import ConflictError, LimitReachedError
+from fernfork.core.request_ids import derive_row_id
 from fernfork.menus.models import Dish, Menu
-from fernfork.menus.schemas import MAX_DISHES_PER_MENU, MAX_MENUS_PER_VENUE, DishRequest, MenuCreateRequest
+from fernfork.menus.schemas import (
+    MAX_DISHES_PER_MENU,
+    MAX_MENUS_PER_VENUE,
+    DishCreateRequest,
+    DishRequest,
+    MenuCreateRequest,
+)
 
 
 async def add_menu(session: AsyncSession, venue_id: UUID, request: MenuCreateRequest) -> Menu:
-    statement = select(func.count(), func.coalesce(func.max(Menu.sort_order) + 1, 0)).where(Menu.venue_id == venue_id)
-    menu_count, next_sort_order = (await session.execute(statement)).one()
-    if menu_count >= MAX_MENUS_PER_VENUE:
-        raise LimitReachedError(f"A venue can have up to {MAX_MENUS_PER_VENUE} menus.")
-    menu = Menu(venue_id=venue_id, name=request.name, active=request.active, sort_order=next_sort_order, dishes=[])
-    session.add(menu)
-    await session.flush()
+    menu_id = derive_row_id(venue_id, request.request_id)
+    menu = await session.get(Menu, menu_id, options=[selectinload(Menu.dishes)])
+    if menu is None:
+        menu = Menu(id=menu_id, venue_id=venue_id, sort_order=await get_next_menu_order(session, venue_id), dishes=[])
+        session.add(menu)
+    menu.name = request.name
+    menu.active = request.active
     return menu
+
+
+async def get_next_menu_order(session: AsyncSession, venue_id: UUID) -> int:
+    sort_orders = list(await session.scalars(select(Menu.sort_order).filter_by(venue_id=venue_id)))
+    if len(sort_orders) >= MAX_MENUS_PER_VENUE:
+        raise LimitReachedError(f"A venue can have up to {MAX_MENUS_PER_VENUE} menus.")
+    return max(sort_orders, default=-1) + 1
 
 
 async def set_menu_order(session: AsyncSession, venue_id: UUID, menu_ids: list[UUID]) -> None:
@@ -29,18 +44,23 @@ async def set_menu_order(session: AsyncSession, venue_id: UUID, menu_ids: list[U
         menu.sort_order = menu_ids.index(menu.id)
 
 
-async def add_dish(session: AsyncSession, menu: Menu, request: DishRequest) -> Dish:
-    statement = select(func.count(), func.coalesce(func.max(Dish.sort_order) + 1, 0)).where(Dish.menu_id == menu.id)
-    dish_count, next_sort_order = (await session.execute(statement)).one()
-    if dish_count >= MAX_DISHES_PER_MENU:
-        raise LimitReachedError(f"A menu can have up to {MAX_DISHES_PER_MENU} dishes.")
-    dish = Dish(menu_id=menu.id, sort_order=next_sort_order)
+async def add_dish(session: AsyncSession, menu: Menu, request: DishCreateRequest) -> Dish:
+    dish_id = derive_row_id(menu.id, request.request_id)
+    dish = await session.get(Dish, dish_id)
+    if dish is None:
+        dish = Dish(id=dish_id, menu_id=menu.id, sort_order=await get_next_dish_order(session, menu.id))
+        session.add(dish)
     set_dish_fields(dish, request)
-    session.add(dish)
-    await session.flush()
     return dish
 
 
+async def get_next_dish_order(session: AsyncSession, menu_id: UUID) -> int:
+    sort_orders = list(await session.scalars(select(Dish.sort_order).filter_by(menu_id=menu_id)))
+    if len(sort_orders) >= MAX_DISHES_PER_MENU:
+        raise LimitReachedError(f"A menu can have up to {MAX_DISHES_PER_MENU} dishes.")
+    return max(sort_orders, default=-1) + 1
+
+
 def set_dish_fields(dish: Dish, request: DishRequest) -> None:
-    for column_name, value in request:
-        setattr(dish, column_name, value)
+    for column_name in DishRequest.model_fields:
+        setattr(dish, column_name, getattr(request, column_name))

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from fernfork.core.request_ids import CreationRequestId
 from fernfork.core.schemas import RequestSchema, Schema
 from fernfork.media.schemas import PhotoUrls
 from fernfork.venues.enums import MemberRole, VenueFeature, VenueStatus, VenueType, VerificationState
@@ -21,9 +22,7 @@ class OwnerVenueChanges(VenueChanges):
 
 class VenueCreateRequest(OwnerVenueChanges):
     name: Name
-    request_id: UUID | None = Field(
-        default=None, description="A request that repeats it updates the first request's venue and creates no other"
-    )
+    request_id: CreationRequestId = None
 
 
 class VenueUpdateRequest(OwnerVenueChanges):

@@ -1,8 +1,9 @@
 from datetime import datetime
-from uuid import UUID, uuid4, uuid5
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fernfork.core.request_ids import derive_row_id
 from fernfork.core.settings import Settings
 from fernfork.reports.identity_changes import report_identity_change
 from fernfork.venue_management.schemas import OwnerVenueChanges, VenueCreateRequest, VenueUpdateRequest
@@ -20,8 +21,7 @@ from fernfork.venues.team import add_member
 async def create_draft(
     session: AsyncSession, settings: Settings, user_id: UUID, request: VenueCreateRequest, now: datetime
 ) -> Venue:
-    """The ID derives from `request.request_id`, so a retry after a lost response finds the venue that it created."""
-    venue_id = uuid5(user_id, str(request.request_id or uuid4()))
+    venue_id = derive_row_id(user_id, request.request_id)
     await lock_user_memberships(session, user_id)
     if await session.get(Venue, venue_id):
         access = await lock_owned_venue(session, venue_id, user_id)

@@ -7,7 +7,7 @@ import { SectionHeader } from '@/components/shared/SectionHeader';
 
 const VENUE_LINKS = [
   { screen: 'MenuEditor', icon: 'restaurant-outline', titleKey: 'manage.menus' },
-  { screen: 'StampCardSettings', icon: 'gift-outline', titleKey: 'manage.stampCard' },
+  { screen: 'StampCardSettings', icon: 'ticket-outline', titleKey: 'manage.stampCard' },
   { screen: 'Verification', icon: 'shield-checkmark-outline', titleKey: 'manage.verification' },
   { screen: 'SocialLinks', icon: 'share-social-outline', titleKey: 'manage.social' },
   { screen: 'VenueTeam', icon: 'people-outline', titleKey: 'manage.team' },

@@ -20,6 +20,7 @@ import type { ManagedVenue } from '@/lib/api/generated';
 import { confirmUploadsFinished } from '@/lib/photoUploads';
 import type { RootNavigation, VenueEditorSection } from '@/lib/routeParams';
 import { findFirstSection, MAX_VENUE_PHOTO_COUNT, VENUE_EDITOR_SECTIONS } from '@/lib/venueForm';
+import { spacing } from '@/theme/dimensions';
 
 import { AddressSection } from './AddressSection';
 import { BasicsSection } from './BasicsSection';
@@ -106,7 +107,9 @@ export function VenueForm({ header, venue, section }: VenueFormProps) {
         <View
           key={name}
           className="gap-4"
-          onLayout={(event) => sectionOffsetsRef.current.set(name, event.nativeEvent.layout.y)}
+          onLayout={(event) =>
+            sectionOffsetsRef.current.set(name, event.nativeEvent.layout.y - spacing[5])
+          }
         >
           {!section && name !== 'photos' && (
             <SectionHeader
