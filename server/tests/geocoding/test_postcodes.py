@@ -13,6 +13,7 @@ from fernfork.geocoding.service import get_postcode
         ("m11ae", "M1 1AE"),
         ("SW1A\u00a01AA.", "SW1A 1AA"),
         ("sw1a-1aa", "SW1A 1AA"),
+        ("\u202aSW1A 1AA\u202c", "SW1A 1AA"),
         ("W1A OAX", "W1A 0AX"),
     ],
 )

@@ -77,7 +77,7 @@ async def fetch_group_rows(
         "minute": get_minute_of_week(now),
         "type": search.type,
         "min_rating": search.min_rating,
-        "name_pattern": build_name_pattern(search.query),
+        "name_pattern": search.query and build_name_pattern(search.query),
         "cursor_chord_length": cursor and cursor.chord_length,
         "cursor_id": cursor and cursor.id,
     }

@@ -3,6 +3,8 @@
 import re
 import unicodedata
 
+from fernfork.core.search_text import remove_format_characters
+
 OUTCODE_PATTERN = r"[A-Z]{1,2}[0-9][A-Z0-9]?"
 # An incode starts with a digit, so a typed O or I in that position can only mean 0 or 1.
 INCODE_PATTERN = r"[0-9OI][A-Z]{2}"
@@ -11,7 +13,7 @@ LETTERS_TO_DIGITS = str.maketrans("OI", "01")
 
 def remove_separators(text: str) -> str:
     """Return `text` in upper case, without white space or the punctuation that people put around a postcode."""
-    return re.sub(r"[\s.,\-\u200b]", "", unicodedata.normalize("NFKC", text)).upper()
+    return re.sub(r"[\s.,\-‐–]", "", unicodedata.normalize("NFKC", remove_format_characters(text))).upper()
 
 
 def normalize_postcode(text: str) -> str | None:
