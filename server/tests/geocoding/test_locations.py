@@ -18,7 +18,7 @@ async def test_full_postcode_matches_only_itself(client, postcodes, query):
     ]
 
 
-@pytest.mark.parametrize("query", ["ZZ9 9ZZ", "SW1A 1AB", "", "%", "_", "-", "Atlantis"])
+@pytest.mark.parametrize("query", ["ZZ9 9ZZ", "SW1A 1AB", "", "%", "_", "-", ",", "Atlantis", "Oxford Street"])
 async def test_unknown_address_matches_nothing(client, postcodes, query):
     assert await list_locations(client, query) == []
 
@@ -72,6 +72,11 @@ async def test_county_narrows_a_town_name(client):
         ("stoke on trent", "Stoke-on-Trent"),
         ("edinb", "Edinburgh"),
         ("Bourne", "Bourne"),
+        ("Bath, Somerset", "Bath"),
+        ("Reading, Berkshire", "Reading"),
+        ("London, UK", "London"),
+        ("Cardiff Wales", "Cardiff"),
+        ("10 High Street, Hull", "Kingston upon Hull"),
     ],
 )
 async def test_best_town_comes_first(client, query, expected_label):

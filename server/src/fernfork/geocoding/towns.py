@@ -11,6 +11,7 @@ from fernfork.core.search_text import normalize_search_text
 
 TOWNS_PATH = Path(__file__).parent / "data" / "towns.csv.gz"
 NATION_NAMES = {"ENG": "England", "NIR": "Northern Ireland", "SCT": "Scotland", "WLS": "Wales"}
+NATION_SUFFIX_PATTERN = r"( (england|northern ireland|scotland|wales|uk|united kingdom))+$"
 ALIASES_BY_NAME = {
     "Bridgend": ["Pen-y-bont ar Ogwr"],
     "Brighton": ["Brighton and Hove"],
@@ -36,6 +37,7 @@ class Town:
     county: str
     lat: float
     lng: float
+    normalized_names: tuple[str, ...]
     search_keys: tuple[str, ...]
     """The name and each alias, followed by the county and a space: "hull city of kingston upon hull "."""
 
@@ -46,9 +48,9 @@ def normalize_town_text(text: str) -> str:
 
 def parse_town(row: dict[str, str]) -> Town:
     county = row["county"] or NATION_NAMES[row["nation"]]
-    names = [row["name"], *ALIASES_BY_NAME.get(row["name"], [])]
-    search_keys = tuple(f"{normalize_town_text(f'{name} {county}')} " for name in names)
-    return Town(row["name"], county, float(row["lat"]), float(row["lng"]), search_keys)
+    names = tuple(normalize_town_text(name) for name in [row["name"], *ALIASES_BY_NAME.get(row["name"], [])])
+    search_keys = tuple(f"{name} {normalize_town_text(county)} " for name in names)
+    return Town(row["name"], county, float(row["lat"]), float(row["lng"]), names, search_keys)
 
 
 @cache
@@ -60,8 +62,21 @@ def load_towns() -> list[Town]:
 
 
 def search_towns(query: str) -> list[Town]:
-    """Return the towns that start with `query`: matches of whole words first, then by population."""
-    prefix = normalize_town_text(query)
+    """Return the towns that start with `query`, or else those that one line of an address in `query` names."""
+    return list_towns_by_prefix(normalize_town_text(query)) or list_towns_in_address(query)
+
+
+def list_towns_in_address(address: str) -> list[Town]:
+    """Postal counties often differ from the bundled ones: "Reading, Berkshire" is in the county of Reading."""
+    for line in address.split(","):
+        name = re.sub(NATION_SUFFIX_PATTERN, "", normalize_town_text(line))
+        if matches := [town for town in load_towns() if name in town.normalized_names]:
+            return matches
+    return []
+
+
+def list_towns_by_prefix(prefix: str) -> list[Town]:
+    """Return matches of whole words first, then by population."""
     if not prefix:
         return []
     matches = [town for town in load_towns() if has_key_prefix(town, prefix)]
