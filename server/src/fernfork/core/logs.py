@@ -1,8 +1,20 @@
 import logging
+import re
 
 import structlog
 from asgi_correlation_id import correlation_id
 from structlog.typing import EventDict, Processor, WrappedLogger
+
+# Where the errors of PostgreSQL, asyncpg and Pydantic quote a row, an argument or an input. Each runs to the line's end.
+QUOTED_VALUE_PATTERN = re.compile(r"(DETAIL: |invalid input for query argument \$\d+: |input_value=).*")
+
+
+def redact_exception_values(_logger: WrappedLogger, _method_name: str, event: EventDict) -> EventDict:
+    """An exception's text can hold an email address, a code or coordinates. Celery repeats it in `event`."""
+    if "exception" in event:
+        for key in ("event", "exception"):
+            event[key] = QUOTED_VALUE_PATTERN.sub(r"\1[redacted]", event[key])
+    return event
 
 
 def add_request_id(_logger: WrappedLogger, _method_name: str, event: EventDict) -> EventDict:
@@ -18,6 +30,7 @@ def configure_logging(level: str) -> None:
         structlog.processors.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
         structlog.processors.format_exc_info,
+        redact_exception_values,
     ]
     renderer = structlog.processors.JSONRenderer()
     structlog.configure(
