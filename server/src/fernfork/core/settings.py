@@ -5,6 +5,7 @@ from pydantic import Field, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
+EMAIL_PATTERN = r"[^@\s<>]+@[^@\s<>]+"
 
 
 class DatabaseSettings(BaseSettings):
@@ -25,14 +26,14 @@ class Settings(DatabaseSettings):
     media_directory: Path
 
     operator_name: str
-    support_email: str
+    support_email: str = Field(pattern=f"^{EMAIL_PATTERN}$")
 
-    smtp_host: str
-    smtp_port: int = 587
+    smtp_host: str = Field(pattern=r"^[^\s/]+$")
+    smtp_port: int = Field(default=587, ge=1, le=65535)
     smtp_tls_mode: Literal["starttls", "implicit", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    mail_from: str
+    mail_from: str = Field(pattern=f"^({EMAIL_PATTERN}|.*<{EMAIL_PATTERN}>)$")
 
     app_link_prefixes: list[str] = ["fernfork://"]
     cors_origins: list[str] = []
