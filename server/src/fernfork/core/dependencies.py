@@ -1,5 +1,6 @@
 from collections.abc import AsyncIterator
 from datetime import datetime
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends
@@ -28,7 +29,16 @@ async def get_now(runtime: AppRuntime) -> datetime:
 
 async def get_client_ip(connection: HTTPConnection) -> str:
     """uvicorn has already replaced the address of a trusted proxy with the one that it forwarded."""
-    return connection.client.host if connection.client else "unknown"
+    return normalize_client_ip(connection.client.host) if connection.client else "unknown"
+
+
+def normalize_client_ip(host: str) -> str:
+    """An IPv6 client picks any address in its /64 network, so limits count the network."""
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((address, 64), strict=False))
 
 
 # With scope="function" the transaction commits before the response is sent.
