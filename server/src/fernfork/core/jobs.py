@@ -10,6 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fernfork.core.runtime import run_after_commit
 
 BROKER_TIMEOUT_SECONDS = 1
+# On Redis, 0 is the default and runs first. A sync can take 47 seconds while Meta is down, and sign-in mail must not
+# wait behind a batch of them.
+PRIORITIES_BY_TASK_NAME = {"sync_meta_page": 9}
 
 
 @dataclass(frozen=True)
@@ -44,4 +47,6 @@ class CeleryJobQueue:
         )
 
     async def enqueue_job(self, name: str, arguments: dict[str, str]) -> None:
-        await asyncio.to_thread(self.celery.send_task, name, kwargs=arguments)
+        await asyncio.to_thread(
+            self.celery.send_task, name, kwargs=arguments, priority=PRIORITIES_BY_TASK_NAME.get(name)
+        )
