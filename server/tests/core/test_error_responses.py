@@ -1,8 +1,13 @@
+import asyncio
 import socket
 
 import httpx
+import pytest
+from sqlalchemy import delete, text
 
 from fernfork.main import create_app
+from fernfork.users.models import User
+from tests.factories.base import create_user, create_venue
 
 
 async def test_unknown_path_has_the_error_body(client):
@@ -39,6 +44,29 @@ async def test_unexpected_exception_gives_500_without_its_text(settings, adapter
 
     assert response.status_code == 500
     assert response.json() == {"code": "internal_error", "message": "Something went wrong on our side. Try again."}
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "body"), [("PATCH", "/v1/me", {"displayName": "Nia"}), ("PUT", "/v1/me/favourites/{}", None)]
+)
+async def test_write_that_races_the_deletion_of_its_account_gives_409(client, session, sign_in, method, path, body):
+    user, venue = await create_user(session), await create_venue(session)
+    headers = await sign_in(user)
+    await session.execute(delete(User))
+    request = asyncio.create_task(client.request(method, path.format(venue.id), json=body, headers=headers))
+    await wait_until_blocking(session)
+
+    await session.commit()
+
+    assert (await request).json()["code"] == "conflict"
+
+
+async def wait_until_blocking(session):
+    """Return when another connection waits for a lock that `session` holds."""
+    statement = text("SELECT true FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+    async with asyncio.timeout(30):
+        while not await session.scalar(statement):
+            pass
 
 
 async def send_request(app, method, path):

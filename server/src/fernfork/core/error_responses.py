@@ -1,9 +1,10 @@
 """Gives every refusal, the framework's included, the body `{code, message}`."""
 
+import os
 from typing import Annotated, Any
 
 import structlog
-from asyncpg import CannotConnectNowError, TooManyConnectionsError
+from asyncpg import CannotConnectNowError, DeadlockDetectedError, ForeignKeyViolationError, TooManyConnectionsError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -11,6 +12,7 @@ from pydantic import ConfigDict, Field
 from pydantic.json_schema import SkipJsonSchema
 from sqlalchemy.exc import DBAPIError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
 from fernfork.core import errors
@@ -26,6 +28,7 @@ ERROR_TYPES_BY_STATUS: dict[int, type[errors.ApiError]] = {
     413: errors.BodyTooLargeError,
 }
 OUTAGE_ERROR_TYPES = (OSError, OperationalError, PoolTimeoutError, CannotConnectNowError, TooManyConnectionsError)
+CONCURRENT_CHANGE_SQLSTATES = {ForeignKeyViolationError.sqlstate, DeadlockDetectedError.sqlstate}
 
 
 def add_error_code_enum(json_schema: dict[str, Any]) -> None:
@@ -51,10 +54,21 @@ def build_error_response(error: errors.ApiError) -> JSONResponse:
     return JSONResponse(body.model_dump(exclude_none=True), error.status_code, error.headers)
 
 
+def is_concurrent_change(error: Exception) -> bool:
+    """Tell whether another transaction, such as an account's deletion, removed or locked a row that this one needs."""
+    if isinstance(error, DBAPIError):
+        return getattr(error.orig, "sqlstate", None) in CONCURRENT_CHANGE_SQLSTATES
+    return isinstance(error, StaleDataError)
+
+
 def convert_unexpected_error(error: Exception) -> errors.ApiError:
     if isinstance(error, OUTAGE_ERROR_TYPES) or (isinstance(error, DBAPIError) and error.connection_invalidated):
-        logger.error("dependency_unavailable", error_type=type(error).__name__)
+        reason = os.strerror(error.errno) if isinstance(error, OSError) and error.errno else None
+        logger.error("dependency_unavailable", error_type=type(error).__name__, reason=reason)
         return errors.ServiceUnavailableError()
+    if is_concurrent_change(error):
+        logger.warning("concurrent_change", exc_info=error)
+        return errors.ConflictError()
     logger.error("unhandled_error", exc_info=error)
     return errors.InternalError()
 
