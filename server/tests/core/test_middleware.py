@@ -1,12 +1,16 @@
 import pytest
 from structlog.testing import capture_logs
 
+TOO_LARGE_BODY = {
+    "code": "body_too_large",
+    "message": "That is too large to send. The limit is 256 KB, or 3 MB for a photo.",
+}
+
 
 async def test_declared_body_over_256_kb_is_refused_before_authentication(client):
     response = await client.patch("/v1/me", content=b"x" * (256 * 1024 + 1))
 
-    assert response.status_code == 413
-    assert response.json() == {"code": "body_too_large", "message": "That is too large to send. The limit is 256 KB."}
+    assert (response.status_code, response.json()) == (413, TOO_LARGE_BODY)
 
 
 async def test_streamed_body_over_256_kb_is_refused(client):
@@ -16,16 +20,13 @@ async def test_streamed_body_over_256_kb_is_refused(client):
 
     response = await client.patch("/v1/me", content=generate_chunks(), headers={"Content-Type": "application/json"})
 
-    assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
+    assert (response.status_code, response.json()) == (413, TOO_LARGE_BODY)
 
 
 async def test_photo_body_over_3_mb_is_refused(client):
     response = await client.post("/v1/photos", content=b"x" * (3 * 1024 * 1024 + 1))
 
-    assert (response.status_code, response.json()["message"]) == (
-        413,
-        "That is too large to send. The limit is 3072 KB.",
-    )
+    assert (response.status_code, response.json()) == (413, TOO_LARGE_BODY)
 
 
 @pytest.mark.parametrize(

@@ -71,7 +71,7 @@ class LimitReachedError(ConflictError):
 class BodyTooLargeError(ApiError):
     status_code = 413
     code = "body_too_large"
-    message = "That is too large to send."
+    message = "That is too large to send. The limit is 256 KB, or 3 MB for a photo."
 
 
 class InvalidInputError(ApiError):

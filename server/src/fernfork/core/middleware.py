@@ -35,8 +35,7 @@ class BodyLimitMiddleware:
             return await self.app(scope, receive, send)
         max_bytes = MAX_PHOTO_BODY_BYTES if scope["path"] == PHOTO_UPLOAD_PATH else MAX_BODY_BYTES
         if int(Headers(scope=scope).get("content-length", 0)) > max_bytes:
-            error = BodyTooLargeError(f"That is too large to send. The limit is {max_bytes // 1024} KB.")
-            return await build_error_response(error)(scope, receive, send)
+            return await build_error_response(BodyTooLargeError())(scope, receive, send)
         return await RequestBodyLimitMiddleware(self.app, max_bytes)(scope, receive, send)
 
 
