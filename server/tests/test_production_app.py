@@ -1,4 +1,5 @@
 import pytest
+from fastapi.routing import iter_route_contexts
 from pydantic import ValidationError
 
 from fernfork.core.database import parse_database_url
@@ -26,7 +27,7 @@ def environment(monkeypatch):
 
 
 def test_production_app_has_no_dev_routes(environment, restored_logging):
-    paths = [route.path for route in create_production_app().routes]
+    paths = [route.path for route in iter_route_contexts(create_production_app().routes)]
 
     assert "/v1/venues" in paths
     assert [path for path in paths if path.startswith("/dev")] == []

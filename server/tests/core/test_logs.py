@@ -3,11 +3,10 @@ import logging
 
 import pytest
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy import select
+from sqlalchemy import Integer, literal, select
 from sqlalchemy.exc import DBAPIError
 
 from fernfork.core.logs import configure_logging
-from fernfork.users.models import User
 from tests.factories.base import create_user
 
 EMAIL = "sam@example.org"
@@ -35,7 +34,7 @@ async def test_constraint_violation_is_logged_by_name_without_the_row(session, c
 
 async def test_invalid_query_argument_is_logged_without_its_value(session, capsys):
     with pytest.raises(DBAPIError) as failure:
-        await session.execute(select(User).filter_by(id=EMAIL))
+        await session.execute(select(literal(EMAIL, Integer)))
 
     assert EMAIL not in format_error_entry(capsys, failure.value)
 

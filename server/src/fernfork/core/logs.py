@@ -5,7 +5,7 @@ import structlog
 from asgi_correlation_id import correlation_id
 from structlog.typing import EventDict, Processor, WrappedLogger
 
-# Where the errors of PostgreSQL, asyncpg and Pydantic quote a row, an argument or an input. Each runs to the line's end.
+# Where the errors of PostgreSQL, asyncpg and Pydantic quote a row, an argument or an input.
 QUOTED_VALUE_PATTERN = re.compile(r"(DETAIL: |invalid input for query argument \$\d+: |input_value=).*")
 
 
