@@ -1,10 +1,14 @@
+import asyncio
+import threading
 from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import func, select
 
+from fernfork.core.models import RateLimitHit
 from fernfork.core.rate_limits import record_rate_limit_hit
-from fernfork.photos.service import UPLOAD_LIMIT
+from fernfork.photos.service import ENCODING_EXECUTOR, UPLOAD_LIMIT
 from tests.factories.base import create_user
 from tests.factories.photos import create_jpeg, list_stored_photo_ids
 
@@ -117,3 +121,19 @@ async def test_daily_limit_ends_after_a_day(session, clock, user, upload_photo):
     clock.now += timedelta(days=1)
 
     assert (await upload_photo(create_jpeg())).status_code == 201
+
+
+async def test_uploads_that_wait_for_the_encoder_hold_no_connection(engine, session, upload_photo):
+    upload_count = engine.pool.size() + 1
+    encoder_released = threading.Event()
+    ENCODING_EXECUTOR.submit(encoder_released.wait)
+    uploads = asyncio.gather(*(upload_photo(create_jpeg()) for _ in range(upload_count)))
+
+    try:
+        async with asyncio.timeout(30):
+            while await session.scalar(select(func.count(RateLimitHit.id))) < upload_count:
+                pass
+    finally:
+        encoder_released.set()
+
+    assert {response.status_code for response in await uploads} == {201}

@@ -37,7 +37,7 @@ async def upload_photo(
     now: Now,
 ) -> PhotoUrls:
     """Store a JPEG, PNG or WebP of up to 2 MB and 25 megapixels. It is deleted unless attached within 30 days."""
-    photo = await save_upload(session, runtime.settings, file, purpose=purpose, user_id=user.id, now=now)
+    photo = await save_upload(session, runtime, file, purpose=purpose, user_id=user.id, now=now)
     return get_photo_urls(photo)
 
 

@@ -6,9 +6,8 @@ from uuid import UUID
 from fastapi import UploadFile
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fernfork.core.errors import ApiError
 from fernfork.core.rate_limits import RateLimit, consume_rate_limit
-from fernfork.core.settings import Settings
+from fernfork.core.runtime import Runtime
 from fernfork.media.encoding import encode_photo
 from fernfork.media.errors import PhotoTooLargeError
 from fernfork.media.models import Photo, PhotoPurpose
@@ -24,16 +23,14 @@ ENCODING_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo_
 
 
 async def save_upload(
-    session: AsyncSession, settings: Settings, file: UploadFile, *, purpose: PhotoPurpose, user_id: UUID, now: datetime
+    session: AsyncSession, runtime: Runtime, file: UploadFile, *, purpose: PhotoPurpose, user_id: UUID, now: datetime
 ) -> Photo:
     content = await file.read(MAX_PHOTO_BYTES + 1)
     if len(content) > MAX_PHOTO_BYTES:
         raise PhotoTooLargeError("That photo is too large. The limit is 2 MB.")
     await consume_rate_limit(session, UPLOAD_LIMIT, user_id, now)
-    try:
-        encoded_photo = await asyncio.get_running_loop().run_in_executor(ENCODING_EXECUTOR, encode_photo, content)
-    except ApiError as error:
-        # A refused image also costs a decode, so it counts towards the limit.
-        error.with_commit()
-        raise
-    return await store_photo(session, settings, encoded_photo, purpose=purpose, uploader_id=user_id, now=now)
+    # The commit counts a refused image too, and frees the connection: uploads that wait for the encoder would
+    # otherwise exhaust the pool.
+    await runtime.commit_transaction(session)
+    encoded_photo = await asyncio.get_running_loop().run_in_executor(ENCODING_EXECUTOR, encode_photo, content)
+    return await store_photo(session, runtime.settings, encoded_photo, purpose=purpose, uploader_id=user_id, now=now)
