@@ -14,6 +14,7 @@ async def save_urls(owner, **urls):
     ("platform", "text", "expected_url"),
     [
         ("instagram", " @moss.bean ", INSTAGRAM_URL),
+        ("instagram", "\u202a@moss.bean\u202c", INSTAGRAM_URL),
         ("instagram", "moss.bean", INSTAGRAM_URL),
         ("instagram", "www.Instagram.com/moss.bean/?igsh=abc", INSTAGRAM_URL),
         ("tiktok", "@mossbean", "https://www.tiktok.com/@mossbean"),
@@ -36,6 +37,7 @@ async def test_handle_or_address_is_stored_as_a_url(social_owner, platform, text
         ("instagram", "https://example.org/moss"),
         ("instagram", "https://notinstagram.com/moss"),
         ("instagram", "instagram.com"),
+        ("instagram", "www.mossandbean.co.uk"),
         ("instagram", "moss and bean"),
         ("tiktok", "@"),
         ("x", "moss\x00"),

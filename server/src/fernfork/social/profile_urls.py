@@ -4,6 +4,7 @@ import re
 from dataclasses import dataclass
 from urllib.parse import urlsplit
 
+from fernfork.core.search_text import remove_format_characters
 from fernfork.venues.fields import normalize_website
 
 
@@ -20,8 +21,10 @@ class ProfileFormat:
         """Return the profile's https URL, or "" for empty `text`."""
         if not text:
             return ""
+        text = remove_format_characters(text)
         handle = text.removeprefix("@")
-        if re.fullmatch(self.handle_pattern, handle) and not self.is_own_host(handle.lower()):
+        is_address = text.lower().startswith("www.") or self.is_own_host(handle.lower())
+        if re.fullmatch(self.handle_pattern, handle) and not is_address:
             return self.url_prefix + handle
 
         message = f"Enter your {self.platform_name} username, or an address on {self.domains[0]}."
