@@ -41,7 +41,15 @@ async def test_an_address_as_typed_reaches_the_same_account(sign_in_page, client
 
 @pytest.mark.parametrize(
     "typed_email",
-    ["", "sam", "sam@example", "a@example.org, b@example.org", "sam@example.org\r\nBcc: b@example.org", "s\x00@a.org"],
+    [
+        "",
+        "sam",
+        "sam@example",
+        "a@example.org, b@example.org",
+        "sam@example.org\r\nBcc: b@example.org",
+        "s\x00@a.org",
+        "=?utf-8?q?a=40example.org=2c_b?=@example.org",
+    ],
 )
 async def test_a_malformed_address_is_refused_and_gets_no_mail(sign_in_page, job_queue, typed_email):
     response = await sign_in_page.submit_email(typed_email)

@@ -1,5 +1,6 @@
 import asyncio
 from datetime import timedelta
+from email import message_from_bytes
 
 import pytest
 from aiosmtplib import (
@@ -73,6 +74,14 @@ async def test_user_text_stays_text(runtime, mail_sender):
     assert (message["Subject"], message["Bcc"]) == ("Café Bcc: x@example.org", None)
     assert "&lt;b&gt;Hi&lt;/b&gt;" in message.get_body(["html"]).get_content()
     assert "> A & B" in message.get_body(["plain"]).get_content()
+
+
+async def test_an_encoded_word_in_the_subject_adds_no_header(runtime, mail_sender):
+    content = MailContent(subject="=?utf-8?q?Fern=0d=0aBcc:_x@example.org?=", heading="Hi", paragraphs=[])
+
+    await deliver_mail(runtime, await commit_mail(runtime, content))
+
+    assert message_from_bytes(mail_sender.messages[0].as_bytes())["Bcc"] is None
 
 
 @pytest.mark.parametrize(

@@ -28,6 +28,11 @@ class MailContent:
     closing_paragraphs: Sequence[str] = ()
 
 
+def sanitize_header_value(text: str) -> str:
+    """Keep a venue's name from ending the header, with a line break or with an RFC 2047 word that decodes to one."""
+    return " ".join(text.replace("=?", "= ?").split())
+
+
 def queue_mail(
     session: AsyncSession,
     recipient: str,
@@ -40,8 +45,7 @@ def queue_mail(
     mail = PendingMail(
         id=uuid4(),
         recipient=recipient,
-        # A line break in a venue's name would end the header.
-        subject=" ".join(content.subject.split()),
+        subject=sanitize_header_value(content.subject),
         text_body=TEMPLATES.get_template("mail/templates/mail.txt").render(vars(content)),
         html_body=TEMPLATES.get_template("mail/templates/mail.html").render(vars(content)),
         created_at=now,

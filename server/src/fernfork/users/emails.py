@@ -3,6 +3,7 @@ from email_validator import EmailNotValidError, validate_email
 from fernfork.core.errors import InvalidInputError
 
 MAX_EMAIL_LENGTH = 254
+INVALID_EMAIL_MESSAGE = "Enter an email address like name@example.com."
 
 
 def normalize_email(typed_email: str) -> str:
@@ -13,5 +14,8 @@ def normalize_email(typed_email: str) -> str:
     try:
         address = validate_email(email, check_deliverability=False, allow_smtputf8=False, allow_display_name=True)
     except EmailNotValidError as error:
-        raise InvalidInputError("Enter an email address like name@example.com.") from error
+        raise InvalidInputError(INVALID_EMAIL_MESSAGE) from error
+    # In the To header this starts an RFC 2047 word, which can decode to other recipients.
+    if "=?" in address.local_part:
+        raise InvalidInputError(INVALID_EMAIL_MESSAGE)
     return f"{address.local_part}@{address.ascii_domain}".lower()
