@@ -1,6 +1,7 @@
 from email_validator import EmailNotValidError, validate_email
 
 from fernfork.core.errors import InvalidInputError
+from fernfork.core.search_text import remove_format_characters
 
 MAX_EMAIL_LENGTH = 254
 INVALID_EMAIL_MESSAGE = "Enter an email address like name@example.com."
@@ -8,7 +9,7 @@ INVALID_EMAIL_MESSAGE = "Enter an email address like name@example.com."
 
 def normalize_email(typed_email: str) -> str:
     """Return the lower-case ASCII form, which identifies the account and which every SMTP server accepts."""
-    email = typed_email.strip()
+    email = remove_format_characters(typed_email).strip().removeprefix("mailto:").rstrip(".,;").replace("’", "'")
     if len(email) > MAX_EMAIL_LENGTH:
         raise InvalidInputError(f"An email address can have up to {MAX_EMAIL_LENGTH} characters.")
     try:
