@@ -6,10 +6,12 @@ from sqlalchemy import func, select, text
 from fernfork.account.service import delete_user_by_email
 from fernfork.core.database import Base
 from fernfork.core.errors import NotFoundError
+from fernfork.media.models import Photo, PhotoPurpose
 from fernfork.venues.models import VenueMember
 from tests.factories.account import list_user_foreign_keys
 from tests.factories.base import add_member, create_user, create_venue
 from tests.factories.photos import create_stored_photo, list_stored_photo_ids
+from tests.locks import wait_until_blocking
 
 
 async def list_tables_containing(session, value):
@@ -45,6 +47,20 @@ async def test_only_the_files_of_a_venue_remain(client, session, settings, sign_
     await client.delete("/v1/me", headers=await sign_in(active_user))
 
     assert list_stored_photo_ids(settings) == {str(venue_photo.id)}
+
+
+async def test_an_upload_that_commits_during_the_deletion_is_deleted(client, session, sign_in):
+    user = await create_user(session)
+    headers = await sign_in(user)
+    session.add(Photo(purpose=PhotoPurpose.PROFILE, uploader_id=user.id, blurhash="", created_at=user.created_at))
+    await session.flush()
+    deletion = asyncio.create_task(client.delete("/v1/me", headers=headers))
+    await wait_until_blocking(session)
+
+    await session.commit()
+
+    assert (await deletion).status_code == 204
+    assert await session.scalar(select(Photo.id)) is None
 
 
 async def test_every_token_of_a_deleted_user_is_refused(client, sign_in, active_user):

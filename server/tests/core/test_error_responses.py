@@ -3,11 +3,12 @@ import socket
 
 import httpx
 import pytest
-from sqlalchemy import delete, text
+from sqlalchemy import delete
 
 from fernfork.main import create_app
 from fernfork.users.models import User
 from tests.factories.base import create_user, create_venue
+from tests.locks import wait_until_blocking
 
 
 async def test_unknown_path_has_the_error_body(client):
@@ -59,14 +60,6 @@ async def test_write_that_races_the_deletion_of_its_account_gives_409(client, se
     await session.commit()
 
     assert (await request).json()["code"] == "conflict"
-
-
-async def wait_until_blocking(session):
-    """Return when another connection waits for a lock that `session` holds."""
-    statement = text("SELECT true FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))")
-    async with asyncio.timeout(30):
-        while not await session.scalar(statement):
-            pass
 
 
 async def send_request(app, method, path):

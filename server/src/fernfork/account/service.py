@@ -59,6 +59,8 @@ async def apply_profile_update(
 async def delete_user(session: AsyncSession, settings: Settings, user: User) -> None:
     """Foreign keys delete the user's other rows, or clear their authorship."""
     await check_account_deletable(session, user.id)
+    # The lock waits for an upload in progress, whose photo would otherwise outlive the account.
+    await session.execute(select(User.id).filter_by(id=user.id).with_for_update())
     await delete_personal_photos(session, settings, user.id)
     await delete_attempts(session, user.email)
     await delete_pending_mail(session, user.email)
