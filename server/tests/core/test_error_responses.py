@@ -1,5 +1,6 @@
 import asyncio
 import socket
+from uuid import uuid4
 
 import httpx
 import pytest
@@ -23,15 +24,27 @@ async def test_unsupported_method_has_the_error_body(client):
     assert (response.status_code, response.json()["code"]) == (405, "method_not_allowed")
 
 
-async def test_unreachable_database_gives_503(settings, adapters):
+@pytest.fixture
+def app_without_database(settings, adapters):
     with socket.socket() as unused_socket:
         unused_socket.bind(("127.0.0.1", 0))
         database_url = f"postgresql://127.0.0.1:{unused_socket.getsockname()[1]}/fernfork"
-        app = create_app(settings.model_copy(update={"database_url": database_url}), adapters)
+        yield create_app(settings.model_copy(update={"database_url": database_url}), adapters)
 
-        response = await send_request(app, "GET", "/health/ready")
+
+async def test_unreachable_database_gives_503(app_without_database):
+    response = await send_request(app_without_database, "GET", "/health/ready")
 
     assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+
+
+async def test_browser_gets_a_page_during_an_outage(app_without_database):
+    headers = {"Accept": "text/html,application/xhtml+xml,*/*;q=0.8"}
+
+    response = await send_request(app_without_database, "GET", f"/oauth/attempts/{uuid4()}", headers)
+
+    assert (response.status_code, response.headers["content-type"]) == (503, "text/html; charset=utf-8")
+    assert "Fernfork is unavailable just now." in response.text
 
 
 async def test_unexpected_exception_gives_500_without_its_text(settings, adapters):
@@ -62,6 +75,6 @@ async def test_write_that_races_the_deletion_of_its_account_gives_409(client, se
     assert (await request).json()["code"] == "conflict"
 
 
-async def send_request(app, method, path):
+async def send_request(app, method, path, headers=None):
     async with httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="https://fernfork.example.org") as client:
-        return await client.request(method, path)
+        return await client.request(method, path, headers=headers)

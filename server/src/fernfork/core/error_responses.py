@@ -7,7 +7,7 @@ import structlog
 from asyncpg import CannotConnectNowError, DeadlockDetectedError, ForeignKeyViolationError, TooManyConnectionsError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
+from fastapi.responses import JSONResponse, Response
 from pydantic import ConfigDict, Field
 from pydantic.json_schema import SkipJsonSchema
 from sqlalchemy.exc import DBAPIError, OperationalError
@@ -16,6 +16,7 @@ from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
 from fernfork.core import errors
+from fernfork.core.pages import render_page
 from fernfork.core.schemas import Schema
 from fernfork.core.validation_errors import convert_validation_errors
 
@@ -71,6 +72,16 @@ def convert_unexpected_error(error: Exception) -> errors.ApiError:
         return errors.ConflictError()
     logger.error("unhandled_error", exc_info=error)
     return errors.InternalError()
+
+
+def build_failure_response(request: Request, error: Exception) -> Response:
+    """Answer an unexpected `error` with the error body, or with a page when a browser is opening one."""
+    refusal = convert_unexpected_error(error)
+    if not request.headers.get("accept", "").startswith("text/html"):
+        return build_error_response(refusal)
+    context = {"heading": "We couldn’t load this page", "message": refusal.message}
+    settings = request.app.state.runtime.settings
+    return render_page(settings, "core/templates/message.html", context, status_code=refusal.status_code)
 
 
 def add_error_handlers(app: FastAPI) -> None:

@@ -3,9 +3,10 @@ import time
 import structlog
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from fernfork.core.error_responses import build_error_response, convert_unexpected_error
+from fernfork.core.error_responses import build_error_response, build_failure_response
 from fernfork.core.errors import BodyTooLargeError
 
 logger = structlog.get_logger()
@@ -80,7 +81,7 @@ class AccessLogMiddleware:
         except Exception as error:
             if status_code is not None:
                 raise
-            await build_error_response(convert_unexpected_error(error))(scope, receive, send_and_record_status)
+            await build_failure_response(Request(scope), error)(scope, receive, send_and_record_status)
         logger.info(
             "request",
             method=scope["method"],
