@@ -2,6 +2,7 @@ import pytest
 from fastapi.routing import iter_route_contexts
 from pydantic import ValidationError
 
+from fernfork.core.commands import read_settings
 from fernfork.core.database import parse_database_url
 from fernfork.core.settings import Settings
 from fernfork.main import create_production_app
@@ -56,6 +57,16 @@ def test_setting_with_which_no_mail_can_be_sent_is_refused(environment, name, va
 
     with pytest.raises(ValidationError, match=name.lower()):
         Settings()
+
+
+@pytest.mark.parametrize(
+    ("name", "value"), [("DATABASE_URL", "localhost"), ("REDIS_URL", "localhost:6379"), ("TRUSTED_PROXIES", "10.0.0.5")]
+)
+def test_command_exits_with_the_name_of_a_malformed_setting(environment, name, value):
+    environment.setenv(name, value)
+
+    with pytest.raises(SystemExit, match=f"(?i){name}"):
+        read_settings(Settings)
 
 
 def test_partial_meta_settings_name_what_is_missing(environment):

@@ -4,11 +4,11 @@ from pathlib import Path
 
 import typer
 import uvicorn
-from pydantic import ValidationError
 
 from fernfork.account.service import delete_user_by_email
 from fernfork.adapters import create_adapters
 from fernfork.articles.commands import commands as article_commands
+from fernfork.core.commands import read_settings
 from fernfork.core.database import create_engine
 from fernfork.core.errors import ApiError
 from fernfork.core.logs import configure_logging
@@ -28,11 +28,7 @@ app.add_typer(article_commands)
 
 
 def load_settings() -> Settings:
-    try:
-        settings = Settings()
-    except ValidationError as error:
-        problems = [f"{''.join(map(str, item['loc'])).upper() or 'Settings'}: {item['msg']}" for item in error.errors()]
-        raise SystemExit("\n".join(problems)) from error
+    settings = read_settings(Settings)
     configure_logging(settings.log_level)
     return settings
 

@@ -13,14 +13,14 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+asyncpg)?://")
     database_pool_size: int = Field(default=10, ge=1)
 
 
 class Settings(DatabaseSettings):
     """Read from environment variables of the same name. docs/configuration.md describes each one."""
 
-    redis_url: str
+    redis_url: str = Field(pattern=r"^rediss?://")
     public_base_url: str = Field(pattern=r"^https?://[^/]+$")
     secret_key: SecretStr
     media_directory: Path
