@@ -2,6 +2,8 @@
 
 import secrets
 
+from fernfork.core.search_text import remove_format_characters
+
 ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 TYPED_CHARACTER_TABLE = str.maketrans("OIL", "011", "-‐–—")
 
@@ -11,5 +13,5 @@ def generate_code(length: int) -> str:
 
 
 def normalize_code(typed_code: str) -> str:
-    """Ignore case, spaces and hyphens, and read O as 0 and I or L as 1."""
-    return "".join(typed_code.split()).upper().translate(TYPED_CHARACTER_TABLE)
+    """Ignore case, spaces, hyphens and invisible marks, and read O as 0 and I or L as 1."""
+    return "".join(remove_format_characters(typed_code).split()).upper().translate(TYPED_CHARACTER_TABLE)
