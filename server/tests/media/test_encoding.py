@@ -53,7 +53,7 @@ def test_4032_by_3024_jpeg_with_orientation_6_becomes_1200_by_1600_upright():
     ("variant", "expected_format", "expected_size"),
     [
         (PhotoVariant.ORIGINAL, "JPEG", (1600, 1200)),
-        (PhotoVariant.CARD, "WEBP", (1080, 810)),
+        (PhotoVariant.CARD, "WEBP", (960, 720)),
         (PhotoVariant.THUMBNAIL, "WEBP", (480, 360)),
     ],
 )

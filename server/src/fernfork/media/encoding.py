@@ -13,15 +13,15 @@ MAX_MEGAPIXELS = 25
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
 HEIF_BRANDS = {b"heic", b"heix", b"hevc", b"heim", b"heis", b"mif1", b"msf1"}
 
-# Bounding boxes in pixels. A card spans a phone's width at three pixels per point.
+# Bounding boxes in pixels. A card is about 360 points wide.
 ORIGINAL_BOX = (1600, 1600)
-CARD_BOX = (1080, 1440)
+CARD_BOX = (960, 960)
 THUMBNAIL_BOX = (480, 480)
 BLURHASH_BOX = (32, 32)
 
 JPEG_QUALITY = 82
-WEBP_QUALITY = 76
-WEBP_EFFORT = 2
+WEBP_QUALITY = 70
+WEBP_EFFORT = 4
 
 # ImageOps.exif_transpose also rewrites the EXIF block, and fails when any tag in it is malformed.
 TRANSPOSITIONS_BY_ORIENTATION = {
