@@ -165,3 +165,22 @@ async def test_rejected_renewal_keeps_the_badge_and_starts_the_30_days(verified_
     verification = await verified_applicant.get_verification()
     assert get_badge(verification) == ("verified", 4.0, "2027-06-15")
     assert verification["submissionOpensOn"] == "2027-05-16"
+
+
+async def test_term_expires_after_a_rejected_renewal(verified_applicant, reviewer, clock):
+    clock.now = FIRST_RENEWAL_INSTANT
+    await reviewer.reject_application(await verified_applicant.create_pending_application())
+
+    clock.advance_by(days=61)
+
+    assert (await verified_applicant.get_verification())["state"] == "expired"
+
+
+async def test_rejection_after_the_term_has_ended_reads_rejected(verified_applicant, reviewer, clock):
+    clock.now = FIRST_RENEWAL_INSTANT
+    application_id = await verified_applicant.create_pending_application()
+    clock.advance_by(days=61)
+
+    await reviewer.reject_application(application_id)
+
+    assert (await verified_applicant.get_verification())["state"] == "rejected"

@@ -83,8 +83,9 @@ async def record_decision(
         venue.stored_verification_state = VerificationState.VERIFIED
         mail = build_approval_mail(venue, rating, verified_until, application.comment)
     else:
-        # A rejected renewal leaves `verified_until`, so the badge lasts to the end of its term.
-        venue.stored_verification_state = VerificationState.REJECTED
+        # A rejected renewal leaves the current term, which then expires like any other.
+        has_badge = is_verified(venue.verified_until, now)
+        venue.stored_verification_state = VerificationState.VERIFIED if has_badge else VerificationState.REJECTED
         mail = build_rejection_mail(venue, request.comment, now)
     await mail_owners(session, venue, mail, now)
     await publish_verification_change(session, venue)
