@@ -61,6 +61,21 @@ async def test_save_over_a_newer_draft_is_refused(applicant):
     assert (await applicant.get_verification())["draft"]["categories"][1]["note"] == "First"
 
 
+async def test_retry_after_a_lost_response_is_no_conflict(applicant, session):
+    photo = await create_photo(session, applicant.user, purpose=PhotoPurpose.EVIDENCE)
+    body = build_application_body(waste={"photoIds": [str(photo.id)]}, energy={"note": ""})
+    await applicant.save_draft(body)
+
+    assert (await applicant.save_draft(body)).status_code == 200
+
+
+async def test_save_that_drops_a_photo_of_a_newer_draft_is_refused(applicant, session):
+    photo = await create_photo(session, applicant.user, purpose=PhotoPurpose.EVIDENCE)
+    await applicant.save_draft(build_application_body(waste={"photoIds": [str(photo.id)]}))
+
+    assert (await applicant.save_draft(build_application_body())).json()["code"] == "draft_changed"
+
+
 async def test_pending_application_cannot_be_edited(applicant):
     await applicant.submit_application()
 

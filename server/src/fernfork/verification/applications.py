@@ -13,7 +13,7 @@ from fernfork.venues.enums import SustainabilityCategory, VerificationState
 from fernfork.venues.models import Venue
 from fernfork.verification.eligibility import check_eligibility, compute_eligibility, load_history
 from fernfork.verification.errors import ApplicationPendingError, DraftChangedError, NoteMissingError
-from fernfork.verification.evidence import list_evidence_photo_ids
+from fernfork.verification.evidence import list_evidence_photo_ids, load_categories
 from fernfork.verification.models import (
     ApplicationDecision,
     EvidencePhoto,
@@ -33,6 +33,7 @@ async def find_undecided_application(session: AsyncSession, venue: Venue) -> Ver
 async def save_draft(
     session: AsyncSession, settings: Settings, venue: Venue, owner: User, request: ApplicationRequest
 ) -> VerificationApplication:
+    """A save that changes nothing succeeds with any version, so a retry after a lost response is no conflict."""
     draft = await find_undecided_application(session, venue)
     if draft is None:
         draft = VerificationApplication(venue_id=venue.id)
@@ -40,13 +41,27 @@ async def save_draft(
         await session.flush()
     elif draft.decision is ApplicationDecision.PENDING:
         raise ApplicationPendingError
-    elif draft.draft_version != request.draft_version:
+    elif draft.draft_version != request.draft_version and await has_draft_changes(session, draft, request):
         raise DraftChangedError
     draft.draft_version += 1
     draft.author_id = owner.id
     draft.notes = {category.key: category.note for category in request.categories}
     await replace_evidence_photos(session, settings, draft, owner, request)
     return draft
+
+
+async def has_draft_changes(session: AsyncSession, draft: VerificationApplication, request: ApplicationRequest) -> bool:
+    stored_evidence = {
+        category.key: (category.note, [photo.id for photo in category.photos])
+        for category in await load_categories(session, draft)
+        if category.note or category.photos
+    }
+    requested_evidence = {
+        category.key: (category.note, category.photo_ids)
+        for category in request.categories
+        if category.note or category.photo_ids
+    }
+    return requested_evidence != stored_evidence
 
 
 async def replace_evidence_photos(
