@@ -82,6 +82,13 @@ async def test_second_of_two_simultaneous_saves_is_refused(reviewer_client, sess
     assert sorted(response.status_code for response in responses) == [200, 409]
 
 
+async def test_retry_after_a_lost_response_is_no_conflict(reviewer_client, session):
+    article = await create_article(session)
+    await put_article(reviewer_client, article, title="Cups")
+
+    assert (await put_article(reviewer_client, article, title="Cups")).status_code == 200
+
+
 async def test_deleted_article_is_not_found(reviewer_client, session):
     article = await create_article(session)
 

@@ -14,7 +14,7 @@ from fernfork.articles.schemas import (
     ArticleUpdate,
 )
 from fernfork.articles.search import search_articles
-from fernfork.articles.service import lock_article, save_article
+from fernfork.articles.service import has_article_changes, lock_article, save_article
 from fernfork.auth.dependencies import CurrentReviewer, CurrentUser, require_reviewer
 from fernfork.core.dependencies import DatabaseSession, Now
 from fernfork.core.errors import ForbiddenError
@@ -66,7 +66,8 @@ async def update_article(
     article_id: ArticleId, content: ArticleUpdate, session: DatabaseSession, now: Now
 ) -> ArticleDetail:
     article = await lock_article(session, article_id)
-    if content.version != article.version:
+    # A save that changes nothing succeeds with any version, so a retry after a lost response is no conflict.
+    if content.version != article.version and has_article_changes(article, content):
         raise ArticleChangedError
     await save_article(session, article, content, now)
     return ArticleDetail.model_validate(article)

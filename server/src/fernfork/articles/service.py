@@ -20,6 +20,12 @@ async def lock_article(session: AsyncSession, article_id: UUID) -> Article:
     return article
 
 
+def has_article_changes(article: Article, content: ArticleInput) -> bool:
+    status = ArticleStatus.PUBLISHED if article.published_at else ArticleStatus.DRAFT
+    stored_values = (article.title, article.topic, article.summary, article.body, status)
+    return (content.title, content.topic, content.summary, content.body, content.status) != stored_values
+
+
 async def save_article(session: AsyncSession, article: Article, content: ArticleInput, now: datetime) -> None:
     """Write `content` to a new or stored `article`, and derive its other columns."""
     is_published = content.status is ArticleStatus.PUBLISHED
