@@ -14,6 +14,7 @@ from tests.factories.discovery import build_hours
         ("Http://example.org/Menu?day=1", "http://example.org/Menu?day=1"),
         ("example.co.uk/menu/", "https://example.co.uk/menu/"),
         ("café.example", "https://xn--caf-dma.example"),
+        ("\u202aexample.org\u202c", "https://example.org"),
         ("", None),
     ],
 )
@@ -28,6 +29,8 @@ def test_website_is_stored_as_a_url(text, expected_url):
         "JavaScript://example.org/%0Aalert(1)",
         "ftp://example.org",
         "hello@example.org",
+        "@the.fern",
+        "example.org/ www.example.com",
         "my cafe",
         "mycafe",
         "https://192.0.2.1",
@@ -36,6 +39,11 @@ def test_website_is_stored_as_a_url(text, expected_url):
 def test_text_that_is_no_web_address_is_refused(text):
     with pytest.raises(ValidationError, match="Enter a web address"):
         VenueChanges(website=text)
+
+
+def test_website_that_exceeds_the_limit_once_encoded_is_refused():
+    with pytest.raises(ValidationError, match="too long"):
+        VenueChanges(website="example.org/" + "é" * 100)
 
 
 @pytest.mark.parametrize(

@@ -9,6 +9,7 @@ import phonenumbers
 from phonenumbers import PhoneNumberFormat
 from pydantic import AfterValidator, Field, HttpUrl, StringConstraints, ValidationError
 
+from fernfork.core.search_text import remove_format_characters
 from fernfork.venues.enums import VenueFeature
 from fernfork.venues.opening_hours import MINUTES_PER_DAY, OpeningInterval, list_minute_ranges
 
@@ -66,8 +67,12 @@ def format_phone(phone: str | None) -> str | None:
 
 def normalize_website(text: str) -> str:
     """Return an http or https URL on a domain name, or "" for empty `text`. A missing scheme means https."""
+    text = remove_format_characters(text)
     if not text:
         return ""
+    # The URL parser would read the handle "@the.fern" as a domain, and a second address as part of a path.
+    if text.startswith("@") or len(text.split()) > 1:
+        raise ValueError(INVALID_WEBSITE_MESSAGE)
     has_scheme = re.match(r"[a-z]+:", text, re.IGNORECASE)
     try:
         url = HttpUrl(text if has_scheme else f"https://{text}")
@@ -77,7 +82,11 @@ def normalize_website(text: str) -> str:
     if not has_domain_name or url.username or url.password:
         raise ValueError(INVALID_WEBSITE_MESSAGE)
     is_home_page = url.path == "/" and not url.query and not url.fragment
-    return str(url).removesuffix("/") if is_home_page else str(url)
+    website = str(url).removesuffix("/") if is_home_page else str(url)
+    # The scheme and percent-encoding lengthen the text, and the editor sends the stored value back.
+    if len(website) > MAX_WEBSITE_LENGTH:
+        raise ValueError("That address is too long. Use your home page.")
+    return website
 
 
 def normalize_hours(intervals: list[OpeningInterval]) -> list[OpeningInterval]:
