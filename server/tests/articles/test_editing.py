@@ -89,6 +89,12 @@ async def test_retry_after_a_lost_response_is_no_conflict(reviewer_client, sessi
     assert (await put_article(reviewer_client, article, title="Cups")).status_code == 200
 
 
+async def test_pasted_title_is_stored_on_one_line(reviewer_client, session):
+    response = await put_article(reviewer_client, await create_article(session), title="Reusable\n cups")
+
+    assert response.json()["title"] == "Reusable cups"
+
+
 async def test_deleted_article_is_not_found(reviewer_client, session):
     article = await create_article(session)
 

@@ -38,6 +38,7 @@ async def test_settings_count_only_cards_in_progress(session, counter, diner):
         ("stampsRequired", 4, "Enter 5 or more."),
         ("stampsRequired", 13, "Enter 12 or less."),
         ("rewardText", "  ", "Fill this in."),
+        ("rewardText", "\u200b", "Enter a reward."),
         ("rewardText", "x" * 81, "Use 80 characters or fewer."),
     ],
 )

@@ -2,11 +2,12 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, field_validator
 
 from fernfork.articles.models import ArticleTopic
 from fernfork.core.cursors import MAX_CURSOR_LENGTH
 from fernfork.core.schemas import MAX_PAGE_SIZE, QueryText, RequestSchema, Schema
+from fernfork.venues.fields import normalize_required_line
 
 
 class ArticleStatus(StrEnum):
@@ -28,6 +29,11 @@ class ArticleInput(RequestSchema):
     summary: str = Field(default="", max_length=200)
     body: str = Field(max_length=20_000, description="Markdown. It may be empty in a draft")
     status: ArticleStatus
+
+    @field_validator("title")
+    @classmethod
+    def normalize_title(cls, title: str) -> str:
+        return normalize_required_line(title, "Enter a title.")
 
 
 class ArticleUpdate(ArticleInput):

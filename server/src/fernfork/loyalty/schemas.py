@@ -8,6 +8,7 @@ from fernfork.core.codes import normalize_code
 from fernfork.core.cursors import MAX_CURSOR_LENGTH
 from fernfork.core.schemas import MAX_PAGE_SIZE, RequestSchema, Schema
 from fernfork.loyalty.models import StampCardState, StampSource
+from fernfork.venues.fields import normalize_required_line
 from fernfork.venues.summary import VenueSummary
 
 NONCE_LENGTH = 6
@@ -39,8 +40,8 @@ class StampCardTemplateUpdate(RequestSchema):
 
     @field_validator("reward_text")
     @classmethod
-    def collapse_whitespace(cls, reward_text: str) -> str:
-        return " ".join(reward_text.split())
+    def normalize_reward_text(cls, reward_text: str) -> str:
+        return normalize_required_line(reward_text, "Enter a reward.")
 
 
 class StampCardSettings(Schema):

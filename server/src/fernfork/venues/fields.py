@@ -31,11 +31,16 @@ def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
 
 
+def normalize_required_line(text: str, blank_message: str) -> str:
+    """Return `text` on one line, or refuse it with `blank_message` when it has no visible character."""
+    line = collapse_whitespace(text)
+    if not any(character.isprintable() and character != " " for character in line):
+        raise ValueError(blank_message)
+    return line
+
+
 def normalize_name(text: str) -> str:
-    name = collapse_whitespace(text)
-    if not any(character.isprintable() and character != " " for character in name):
-        raise ValueError("Enter a name.")
-    return name
+    return normalize_required_line(text, "Enter a name.")
 
 
 def convert_empty_to_none(text: str | None) -> str | None:
