@@ -26,7 +26,7 @@ from fernfork.loyalty.stamp_codes import issue_stamp_code
 from fernfork.loyalty.stamping import add_stamp
 from fernfork.loyalty.statistics import compute_statistics
 from fernfork.loyalty.templates import save_template
-from fernfork.venues.dependencies import MemberAccess, OwnerAccess
+from fernfork.venues.dependencies import LockedOwnerAccess, MemberAccess, OwnerAccess
 from fernfork.venues.summary import build_venue_summary
 
 router = APIRouter(prefix="/v1", tags=["loyalty"])
@@ -57,7 +57,7 @@ async def get_stamp_card_settings(access: OwnerAccess, session: DatabaseSession,
 
 @router.put("/venues/{venueId}/stamp-card-template")
 async def update_stamp_card_template(
-    access: OwnerAccess, update: StampCardTemplateUpdate, session: DatabaseSession
+    access: LockedOwnerAccess, update: StampCardTemplateUpdate, session: DatabaseSession
 ) -> StampCardTemplateDetail:
     return StampCardTemplateDetail.model_validate(await save_template(session, access.venue.id, update))
 

@@ -49,7 +49,5 @@ async def load_hidden_venues(
             hidden_at=venue.reviewer_hidden_at,
         )
 
-    statement = select(Venue).where(
-        Venue.reviewer_hidden_at.is_not(None), Venue.deleted_at.is_(None), build_impartiality_filter(reviewer)
-    )
+    statement = select(Venue).where(Venue.reviewer_hidden_at.is_not(None), build_impartiality_filter(reviewer))
     return await load_queue_page(session, statement, (Venue.reviewer_hidden_at, Venue.id), query, build_item)

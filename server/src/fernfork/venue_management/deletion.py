@@ -24,6 +24,7 @@ async def erase_venue(session: AsyncSession, settings: Settings, venue: Venue, n
     for model in (Menu, SocialLink, StampCardTemplate, VenueMember):
         await session.execute(delete(model).filter_by(venue_id=venue.id))
     clear_profile(venue)
+    venue.reviewer_hidden_at = venue.reviewer_hidden_reason = None
     venue.status = VenueStatus.HIDDEN
     venue.deleted_at = venue.updated_at = now
 
