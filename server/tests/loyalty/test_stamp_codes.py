@@ -37,7 +37,9 @@ async def test_venue_has_at_most_300_live_codes(session, counter):
     )
     await session.commit()
 
-    assert (await counter.send_request("POST", "stamp-codes")).status_code == 429
+    response = await counter.send_request("POST", "stamp-codes")
+
+    assert (response.status_code, response.headers["Retry-After"]) == (429, "60")
 
 
 @pytest.mark.parametrize("typed_code", ["A01B1Z", "a01b1z", " A01 B1Z\n", "A01-B1Z", "aOl biz", "A01\u00a0B1Z"])

@@ -22,7 +22,9 @@ async def issue_stamp_code(session: AsyncSession, venue: Venue, now: datetime) -
     template = await require_active_template(session, venue)
     count_statement = select(func.count()).where(VenueCode.venue_id == venue.id, VenueCode.expires_at > now)
     if (await session.scalars(count_statement)).one() >= MAX_LIVE_NONCE_COUNT:
-        raise RateLimitedError(f"A venue can show {MAX_LIVE_NONCE_COUNT} stamp codes a minute. Try again shortly.")
+        error = RateLimitedError(f"A venue can show {MAX_LIVE_NONCE_COUNT} stamp codes a minute. Try again shortly.")
+        error.headers["Retry-After"] = str(NONCE_LIFETIME.seconds)
+        raise error
     return StampCode(
         venue_id=venue.id,
         venue_name=venue.name,
