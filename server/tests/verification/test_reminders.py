@@ -3,7 +3,9 @@ from datetime import UTC, date, datetime
 
 import pytest
 
+from fernfork.venues.models import Venue
 from fernfork.verification.tasks import REMINDER_BATCH_SIZE, send_expiry_reminders
+from tests.factories.base import create_user
 from tests.factories.verification import create_verified_venue
 
 # The venue is verified until 15 June.
@@ -66,3 +68,13 @@ async def test_one_run_covers_more_than_one_batch(verified_applicant, runtime, s
     await send_expiry_reminders(runtime)
 
     assert len(await list_pending_mail()) == REMINDER_BATCH_SIZE + 1
+
+
+async def test_reminder_is_sent_while_a_diner_is_stamping(runtime, session, clock, list_pending_mail):
+    venue = await create_verified_venue(session, await create_user(session), verified_until=clock.now.date())
+    # The lock that the foreign key of an uncommitted stamp holds.
+    await session.get(Venue, venue.id, with_for_update={"read": True, "key_share": True})
+
+    await send_expiry_reminders(runtime)
+
+    assert len(await list_pending_mail()) == 1

@@ -35,7 +35,9 @@ async def lock_due_venues(session: AsyncSession, now: datetime) -> list[Venue]:
         ExpiryReminder.venue_id == Venue.id, ExpiryReminder.verified_until == Venue.verified_until
     )
     statement = select(Venue).where(Venue.verified_until.between(today, today + REMINDER_WINDOW), ~was_reminded)
-    return list(await session.scalars(statement.limit(REMINDER_BATCH_SIZE).with_for_update(skip_locked=True)))
+    # The lock mode of `lock_venue`, which neither blocks a stamp nor skips a venue because of one.
+    statement = statement.limit(REMINDER_BATCH_SIZE).with_for_update(key_share=True, skip_locked=True)
+    return list(await session.scalars(statement))
 
 
 async def remind_owners(session: AsyncSession, venue: Venue, now: datetime) -> None:
