@@ -151,3 +151,9 @@ async def test_reviewer_cannot_moderate_their_own_venue(reviewer, session):
 
     assert [response.json()["code"] for response in responses] == ["conflict_of_interest"] * 2
     assert await list_items(reviewer, "/v1/hidden-venues") == []
+
+
+async def test_conflict_of_interest_comes_before_validation(reviewer, session):
+    report = await create_report(session, await create_venue(session, reviewer.user))
+
+    assert (await reviewer.resolve_report(report, "dismiss", reason="")).json()["code"] == "conflict_of_interest"

@@ -149,3 +149,10 @@ async def test_reviewer_routes_refuse_everyone_else(client, applicant, sign_in, 
 
     assert (await client.request(method, url)).status_code == 401
     assert (await client.request(method, url, headers=await sign_in(applicant.user))).status_code == 403
+
+
+async def test_conflict_of_interest_comes_before_validation(applicant, reviewer, session):
+    application_id = await applicant.create_pending_application()
+    await add_member(session, applicant.venue, reviewer.user)
+
+    assert (await reviewer.send_decision(application_id, decision="maybe")).json()["code"] == "conflict_of_interest"

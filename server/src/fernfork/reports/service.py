@@ -41,9 +41,7 @@ async def create_report(
     )
 
 
-async def record_resolution(
-    session: AsyncSession, report_id: UUID, reviewer: User, request: ReportResolutionRequest, now: datetime
-) -> None:
+async def lock_report(session: AsyncSession, reviewer: User, report_id: UUID) -> tuple[VenueReport, Venue]:
     venue_id = await session.scalar(select(VenueReport.venue_id).filter_by(id=report_id))
     if venue_id is None:
         raise ReportNotFoundError
@@ -53,6 +51,17 @@ async def record_resolution(
     report = await session.get(VenueReport, report_id)
     if report is None:
         raise ReportNotFoundError
+    return report, venue
+
+
+async def record_resolution(
+    session: AsyncSession,
+    report: VenueReport,
+    venue: Venue,
+    reviewer: User,
+    request: ReportResolutionRequest,
+    now: datetime,
+) -> None:
     if report.resolved_at:
         raise ReportResolvedError
     if request.action is ReportAction.HIDE:

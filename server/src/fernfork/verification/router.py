@@ -1,13 +1,15 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query, status
+from fastapi import APIRouter, Depends, Path, Query, status
 
 from fernfork.auth.dependencies import CurrentReviewer, CurrentUser
 from fernfork.core.dependencies import AppRuntime, DatabaseSession, Now
 from fernfork.core.schemas import Page
 from fernfork.venues.dependencies import LockedOwnerAccess, OwnerAccess
+from fernfork.venues.models import Venue
 from fernfork.verification.applications import save_draft, submit_application
+from fernfork.verification.models import VerificationApplication
 from fernfork.verification.queries import load_application_queue, load_application_review, load_venue_verification
 from fernfork.verification.reviews import lock_application, record_decision, start_review
 from fernfork.verification.schemas import (
@@ -21,7 +23,14 @@ from fernfork.verification.schemas import (
 
 router = APIRouter(prefix="/v1", tags=["verification"])
 
-ApplicationId = Annotated[UUID, Path(alias="applicationId")]
+
+async def require_locked_application(
+    reviewer: CurrentReviewer, application_id: Annotated[UUID, Path(alias="applicationId")], session: DatabaseSession
+) -> tuple[VerificationApplication, Venue]:
+    return await lock_application(session, reviewer, application_id)
+
+
+LockedApplication = Annotated[tuple[VerificationApplication, Venue], Depends(require_locked_application)]
 
 
 @router.get("/venues/{venueId}/verification")
@@ -65,10 +74,10 @@ async def list_pending_applications(
 
 @router.post("/verification-applications/{applicationId}/open")
 async def open_application(
-    reviewer: CurrentReviewer, application_id: ApplicationId, session: DatabaseSession, now: Now
+    locked_application: LockedApplication, session: DatabaseSession, now: Now
 ) -> ApplicationReview:
     """Return the evidence. The first call moves the application to `under_review`, and later calls change nothing."""
-    application, venue = await lock_application(session, reviewer, application_id)
+    application, venue = locked_application
     await start_review(session, application, venue, now)
     return await load_application_review(session, application, venue, now)
 
@@ -76,11 +85,11 @@ async def open_application(
 @router.post("/verification-applications/{applicationId}/decision")
 async def decide_application(
     reviewer: CurrentReviewer,
-    application_id: ApplicationId,
+    locked_application: LockedApplication,
     request: DecisionRequest,
     session: DatabaseSession,
     now: Now,
 ) -> ApplicationReview:
-    application, venue = await lock_application(session, reviewer, application_id)
+    application, venue = locked_application
     await record_decision(session, application, venue, reviewer, request, now)
     return await load_application_review(session, application, venue, now)
