@@ -1,4 +1,7 @@
+import json
+from base64 import urlsafe_b64encode
 from datetime import timedelta
+from uuid import uuid4
 
 from fernfork.loyalty.cards import count_waiting_rewards
 from fernfork.loyalty.models import StampCardState
@@ -82,3 +85,12 @@ async def test_waiting_rewards_exclude_other_states_and_venues(session, counter,
     await create_reward(session, diner.user, await create_venue(session))
 
     assert await count_waiting_rewards(session, counter.venue.id) == 1
+
+
+async def test_cursor_with_an_out_of_range_instant_is_refused(client, diner):
+    values = {"state": "collecting", "last_stamped_at": "0001-01-01T00:00:00+23:00", "id": str(uuid4())}
+    cursor = urlsafe_b64encode(json.dumps(values).encode()).decode()
+
+    response = await client.get("/v1/me/stamp-cards", params={"cursor": cursor}, headers=diner.headers)
+
+    assert response.status_code == 422

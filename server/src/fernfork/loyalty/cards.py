@@ -5,12 +5,12 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from pydantic import AwareDatetime, BaseModel
+from pydantic import BaseModel
 from sqlalchemy import Select, case, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from fernfork.core.cursors import decode_cursor, encode_cursor
+from fernfork.core.cursors import CursorInstant, decode_cursor, encode_cursor
 from fernfork.core.schemas import Page
 from fernfork.loyalty.models import StampCard, StampCardState, StampCardTemplate, StampEvent
 from fernfork.loyalty.schemas import StampCardDetail, StampCardListQuery, StampEventDetail
@@ -36,7 +36,7 @@ CARD_STATEMENT = (
 
 class StampCardCursor(BaseModel):
     state: StampCardState
-    last_stamped_at: AwareDatetime
+    last_stamped_at: CursorInstant
     id: UUID
 
 

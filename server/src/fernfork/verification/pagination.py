@@ -1,16 +1,15 @@
 """Keyset pages for the reviewers' lists, which are all ordered by an instant and then an ID."""
 
 from collections.abc import Callable
-from datetime import UTC, datetime
 from typing import Any, TypeVar, TypeVarTuple
 from uuid import UUID
 
-from pydantic import AwareDatetime, BaseModel, Field
+from pydantic import BaseModel
 from sqlalchemy import Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from fernfork.core.cursors import decode_cursor, encode_cursor
+from fernfork.core.cursors import CursorInstant, decode_cursor, encode_cursor
 from fernfork.core.schemas import Page
 from fernfork.verification.schemas import QueuePageQuery
 
@@ -20,7 +19,7 @@ ColumnTs = TypeVarTuple("ColumnTs")
 
 
 class QueueCursor(BaseModel):
-    instant: AwareDatetime = Field(gt=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC))
+    instant: CursorInstant
     id: UUID
 
 
