@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fernfork.core.runtime import run_after_commit
 from fernfork.core.schemas import Schema
 
+USER_CHANNEL_PREFIX = "fernfork:user:"
 REDIS_TIMEOUT_SECONDS = 0.5
 
 
@@ -22,7 +23,7 @@ class LiveEvent(Schema):
 
 
 def get_user_channel(user_id: UUID) -> str:
-    return f"fernfork:user:{user_id}"
+    return f"{USER_CHANNEL_PREFIX}{user_id}"
 
 
 def publish_event(session: AsyncSession, user_ids: Iterable[UUID], event: LiveEvent) -> None:

@@ -10,11 +10,10 @@ from redis.asyncio import Redis
 from redis.asyncio.client import PubSub
 from redis.exceptions import RedisError
 
-from fernfork.events.publishing import LiveEvent, get_user_channel
+from fernfork.events.publishing import USER_CHANNEL_PREFIX, LiveEvent, get_user_channel
 
 logger = structlog.get_logger()
 
-USER_CHANNEL_PATTERN = "fernfork:user:*"
 REDIS_TIMEOUT_SECONDS = 5
 RECONNECT_DELAY_SECONDS = 1
 MAX_QUEUED_MESSAGE_COUNT = 256
@@ -73,7 +72,7 @@ class EventRelay:
         redis = Redis.from_url(self.redis_url, decode_responses=True, socket_connect_timeout=REDIS_TIMEOUT_SECONDS)
         async with redis, redis.pubsub() as pubsub:
             async with asyncio.timeout(REDIS_TIMEOUT_SECONDS):
-                await pubsub.psubscribe(USER_CHANNEL_PATTERN)
+                await pubsub.psubscribe(f"{USER_CHANNEL_PREFIX}*")
             while True:
                 self.dispatch_message(await receive_message(pubsub))
 
