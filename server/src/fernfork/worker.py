@@ -5,7 +5,7 @@ from celery import Celery
 from fernfork.adapters import create_adapters
 from fernfork.auth.tasks import TASKS as AUTH_TASKS
 from fernfork.core.database import create_engine
-from fernfork.core.jobs import Task
+from fernfork.core.jobs import Task, get_broker_tls_options
 from fernfork.core.runtime import Runtime
 from fernfork.core.settings import Settings
 from fernfork.core.tasks import TASKS as CORE_TASKS
@@ -34,6 +34,7 @@ def create_worker(settings: Settings) -> Celery:
     worker = Celery("fernfork", broker=settings.redis_url)
     worker.conf.update(
         timezone="Europe/London",
+        broker_use_ssl=get_broker_tls_options(settings.redis_url),
         # Scheduled tasks requeue unfinished work from PostgreSQL, so Redis need not redeliver it. With redelivery on,
         # the worker exits when it loses Redis while it holds an unacknowledged job.
         broker_transport_options={"ack_emulation": False},

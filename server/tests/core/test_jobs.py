@@ -1,8 +1,10 @@
+import ssl
 from uuid import uuid4
 
 from fernfork.core.jobs import CeleryJobQueue
 from fernfork.mail.tasks import deliver_mail
 from fernfork.social.tasks import sync_meta_page
+from fernfork.worker import create_worker
 
 
 async def test_mail_runs_before_a_sync_that_was_queued_earlier(settings):
@@ -16,3 +18,10 @@ async def test_mail_runs_before_a_sync_that_was_queued_earlier(settings):
         queue.queue.delete()
 
     assert task_names == ["deliver_mail", "sync_meta_page"]
+
+
+def test_api_and_worker_verify_the_certificate_of_redis(settings):
+    redis_url = "rediss://redis.example.org"
+    clients = [CeleryJobQueue(redis_url).celery, create_worker(settings.model_copy(update={"redis_url": redis_url}))]
+
+    assert [client.connection_for_write().ssl for client in clients] == [{"ssl_cert_reqs": ssl.CERT_REQUIRED}] * 2

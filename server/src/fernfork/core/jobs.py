@@ -1,4 +1,5 @@
 import asyncio
+import ssl
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from datetime import timedelta
@@ -32,12 +33,18 @@ def enqueue_job(session: AsyncSession, name: str, **arguments: str) -> None:
     run_after_commit(session, lambda adapters: adapters.job_queue.enqueue_job(name, arguments))
 
 
+def get_broker_tls_options(redis_url: str) -> dict[str, ssl.VerifyMode] | None:
+    """Without options, Celery accepts any certificate at a rediss:// address."""
+    return {"ssl_cert_reqs": ssl.CERT_REQUIRED} if redis_url.startswith("rediss://") else None
+
+
 class CeleryJobQueue:
     """Fails within two seconds when Redis is down, where Celery's defaults would block the request."""
 
     def __init__(self, redis_url: str) -> None:
         self.celery = Celery(broker=redis_url, set_as_current=False)
         self.celery.conf.update(
+            broker_use_ssl=get_broker_tls_options(redis_url),
             task_publish_retry=False,
             broker_transport_options={
                 "socket_timeout": BROKER_TIMEOUT_SECONDS,
