@@ -75,7 +75,8 @@ def create_api() -> FastAPI:
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = create_api()
-    app.state.runtime = Runtime(settings, adapters, create_engine(settings))
+    engine = create_engine(settings, timeout_seconds=settings.database_timeout_seconds)
+    app.state.runtime = Runtime(settings, adapters, engine)
     # The middleware that is added last runs first.
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(AccessLogMiddleware)

@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import httpx
 import pytest
-from sqlalchemy import delete
+from sqlalchemy import delete, text
 
 from fernfork.main import create_app
 from fernfork.users.models import User
@@ -45,6 +45,15 @@ async def test_browser_gets_a_page_during_an_outage(app_without_database):
 
     assert (response.status_code, response.headers["content-type"]) == (503, "text/html; charset=utf-8")
     assert "Fernfork is unavailable just now." in response.text
+
+
+async def test_statement_that_gets_no_answer_gives_503(settings, adapters, session):
+    app = create_app(settings.model_copy(update={"database_timeout_seconds": 0.2}), adapters)
+    await session.execute(text("LOCK TABLE venue"))
+
+    response = await send_request(app, "GET", f"/v1/venues/{uuid4()}")
+
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
 
 
 async def test_unexpected_exception_gives_500_without_its_text(settings, adapters):

@@ -55,8 +55,13 @@ def parse_database_url(database_url: str) -> URL:
     return url.set(drivername="postgresql+asyncpg", query=query)
 
 
-def create_engine(settings: DatabaseSettings, *, is_pooled: bool = True) -> AsyncEngine:
-    """Pooled connections belong to one event loop, so a caller of `asyncio.run` passes `is_pooled=False`."""
+def create_engine(
+    settings: DatabaseSettings, *, is_pooled: bool = True, timeout_seconds: float | None = None
+) -> AsyncEngine:
+    """Pooled connections belong to one event loop, so a caller of `asyncio.run` passes `is_pooled=False`.
+
+    `timeout_seconds` bounds each statement on the client, so it also ends the wait for a database that has hung.
+    """
     pool_options: dict[str, Any] = (
         {"pool_size": settings.database_pool_size, "max_overflow": 0, "pool_timeout": POOL_TIMEOUT_SECONDS}
         if is_pooled
@@ -65,7 +70,11 @@ def create_engine(settings: DatabaseSettings, *, is_pooled: bool = True) -> Asyn
     engine = create_async_engine(
         parse_database_url(settings.database_url),
         hide_parameters=True,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS, "server_settings": SERVER_SETTINGS},
+        connect_args={
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "command_timeout": timeout_seconds,
+            "server_settings": SERVER_SETTINGS,
+        },
         **pool_options,
     )
     event.listen(engine.sync_engine, "checkout", discard_closed_connection)

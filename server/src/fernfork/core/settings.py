@@ -20,6 +20,7 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     """Read from environment variables of the same name. docs/configuration.md describes each one."""
 
+    database_timeout_seconds: float = Field(default=10, gt=0)
     redis_url: str = Field(pattern=r"^rediss?://")
     public_base_url: str = Field(pattern=r"^https?://[^/]+$")
     secret_key: SecretStr
