@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import type { Tone } from '@/theme/tones';
 
@@ -49,7 +50,8 @@ export function Dialog({
       aria-label={title}
       onRequestClose={() => !isLoading && onClose()}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim/50">
+      <View className="absolute inset-0 bg-scrim/50" />
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="grow items-center justify-center px-5 py-12"
