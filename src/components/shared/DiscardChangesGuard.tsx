@@ -26,7 +26,8 @@ export function DiscardChangesGuard({ hasChanges, ref }: DiscardChangesGuardProp
   }));
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
-    if (isLeavingAllowedRef.current) navigation.dispatch(action);
+    // The stack is reset when the user changes, and the next user must not inherit the form.
+    if (isLeavingAllowedRef.current || action.type === 'RESET') navigation.dispatch(action);
     else setBlockedAction(action);
   });
 

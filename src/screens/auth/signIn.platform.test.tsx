@@ -197,6 +197,21 @@ describe('an expired session with a queued favourite', () => {
   });
 });
 
+test('an unsaved form is discarded when another user signs in after expiry', async () => {
+  const { server, services, user, approveInBrowser } = await createFixture();
+  await renderApp(server, { services, user, path: '/profile/edit' });
+  await userEvent.paste(await screen.findByLabelText('Display name'), 'Nia Jones');
+  server.auth.expireSession(user);
+  await pressButton('Save');
+  await screen.findByText(/You’ve been signed out/);
+  approveInBrowser(server.state.createUser());
+
+  await pressButton('Sign in');
+
+  expect(await screen.findByRole('tab', { name: 'Discover' })).toBeSelected();
+  expect(screen.queryByDisplayValue('Nia Jones', { includeHiddenElements: true })).toBeNull();
+});
+
 test('signing out clears the token and revokes it on the server', async () => {
   const { server, services, user } = await createFixture();
   const { accessToken } = user;
