@@ -5,7 +5,7 @@ import { FavouriteList } from '@/components/favourites/FavouriteList';
 import { Header } from '@/components/shared/Header';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
-import { SkeletonList } from '@/components/shared/SkeletonList';
+import { ScrollScreen } from '@/components/shared/ScrollScreen';
 import { useDelayedChangeCount } from '@/hooks/favourites/useDelayedChangeCount';
 import { useFavourites } from '@/hooks/favourites/useFavourites';
 import { useIsSignedIn } from '@/stores/session';
@@ -16,17 +16,24 @@ export function FavouritesScreen() {
   const query = useFavourites();
   const delayedChangeCount = useDelayedChangeCount();
 
+  const screenProps = {
+    header: <Header variant="tab" title={t('title')} />,
+    offlineMessage:
+      delayedChangeCount > 0 ? t('offlineChanges', { count: delayedChangeCount }) : undefined,
+  };
+
+  if (isSignedIn && query.data) {
+    return (
+      <Screen {...screenProps}>
+        <FavouriteList favourites={query.data} onRefresh={query.refetch} />
+      </Screen>
+    );
+  }
+
   return (
-    <Screen
-      header={<Header variant="tab" title={t('title')} />}
-      offlineMessage={
-        delayedChangeCount > 0 ? t('offlineChanges', { count: delayedChangeCount }) : undefined
-      }
-    >
+    <ScrollScreen {...screenProps} hasTabBar>
       {isSignedIn ? (
-        <QueryView query={query} skeleton={<SkeletonList className="p-4" />}>
-          {(favourites) => <FavouriteList favourites={favourites} onRefresh={query.refetch} />}
-        </QueryView>
+        <QueryView query={query}>{() => null}</QueryView>
       ) : (
         <SignInPrompt
           icon="heart-outline"
@@ -34,6 +41,6 @@ export function FavouritesScreen() {
           message={t('signedOut.message')}
         />
       )}
-    </Screen>
+    </ScrollScreen>
   );
 }
