@@ -48,11 +48,6 @@ export function formatRelativeTime(date: DateInput): string {
   return dayjs(date).fromNow();
 }
 
-/** "3 days": the time elapsed since `startDate`. */
-export function formatDuration(startDate: DateInput): string {
-  return dayjs(startDate).fromNow(true);
-}
-
 const priceFormat = new Intl.NumberFormat(LOCALE, { style: 'currency', currency: 'GBP' });
 
 /** "£4.50" */

@@ -50,7 +50,7 @@ function trimQuery(query: StoredQuery): StoredQuery {
 }
 
 /** Returns the newest queries of each group that fit within the storage limits. */
-export function pruneQueries(queries: StoredQuery[]): StoredQuery[] {
+function pruneQueries(queries: StoredQuery[]): StoredQuery[] {
   const candidates = Object.entries(MAX_QUERY_COUNTS).flatMap(([cacheGroup, maxCount]) =>
     queries
       .filter((query) => query.meta?.cacheGroup === cacheGroup)

@@ -4,7 +4,7 @@ import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-que
 import { useServices } from '@/services/ServicesContext';
 import type { Coordinates, LocationService } from '@/services/types';
 
-export const POSITION_TIMEOUT_MS = 8000;
+const POSITION_TIMEOUT_MS = 8000;
 
 /** Four decimal places are about 11 m, so GPS jitter does not cause a new search. */
 function roundPosition({ lat, lng }: Coordinates): Coordinates {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-export const MAP_LOAD_TIMEOUT_MS = 10_000;
+const MAP_LOAD_TIMEOUT_MS = 10_000;
 
 /** The map provider reports no tile failures, so a missing load event counts as one. */
 export function useMapLoadStatus(): { hasTimedOut: boolean; markLoaded: () => void } {

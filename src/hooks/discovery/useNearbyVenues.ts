@@ -11,8 +11,6 @@ import type { SearchArea, VenueSearch } from '@/lib/venueSearch';
 import type { Coordinates } from '@/services/types';
 import { useDiscoverStore } from '@/stores/discover';
 
-export const NEARBY_VENUES_QUERY_KEY = ['nearbyVenues'];
-
 /** Results older than this are refetched when the user returns to the screen. */
 const MAX_RESULT_AGE_MS = 60_000;
 
@@ -36,7 +34,7 @@ export function useNearbyVenues(
 
   const query = useInfiniteQuery({
     // The key omits `center`, so the last results stay available offline after the device moves.
-    queryKey: [...NEARBY_VENUES_QUERY_KEY, area, search],
+    queryKey: ['nearbyVenues', area, search],
     enabled: center !== null,
     queryFn: async ({ pageParam: cursor, signal }) => {
       if (!center) throw new Error('center is null, so the nearby venues cannot be fetched');

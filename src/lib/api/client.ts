@@ -2,7 +2,7 @@ import { isAxiosError } from 'axios';
 
 import { client } from './generated/client.gen';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 interface ApiClientConfig {
   baseUrl: string;
