@@ -67,6 +67,11 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**'],
+    ignores: TEST_FILES,
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
     // These run in Node, where Metro does not inline environment variables.
     files: ['**/*.js', 'app.config.ts'],
     languageOptions: { globals: { __dirname: 'readonly' } },
