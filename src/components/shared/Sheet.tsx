@@ -1,4 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
@@ -26,8 +27,10 @@ interface SheetProps {
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 export function Sheet({ isOpen, ...sheetProps }: SheetProps) {
+  // A sheet is drawn above the navigator, so it would cover a screen that opens over its own.
+  const isFocused = useIsFocused();
   // Unmounting a BottomSheetModal plays its closing animation.
-  return isOpen ? <PresentedSheet {...sheetProps} /> : null;
+  return isOpen && isFocused ? <PresentedSheet {...sheetProps} /> : null;
 }
 
 function PresentedSheet({
