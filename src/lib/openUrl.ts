@@ -11,3 +11,12 @@ export async function openUrl(url: string): Promise<void> {
     showErrorToast(i18n.t('common:linkFailed'));
   }
 }
+
+/** Opens this app's page in the system settings, and shows a toast if that fails. */
+export async function openAppSettings(): Promise<void> {
+  try {
+    await Linking.openSettings();
+  } catch {
+    showErrorToast(i18n.t('common:settingsFailed'));
+  }
+}

@@ -1,4 +1,3 @@
-import * as Linking from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,34 +7,21 @@ import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
 import { useChooseDeviceArea } from '@/hooks/discovery/useChooseDeviceArea';
 import type { Location } from '@/lib/api/generated';
-import { showErrorToast } from '@/lib/toast';
+import { openAppSettings } from '@/lib/openUrl';
 import { createNamedArea } from '@/lib/venueSearch';
 import { useDiscoverStore } from '@/stores/discover';
 
 const MAX_SUGGESTION_COUNT = 10;
 
 export function AreaForm({ onAreaChosen }: { onAreaChosen?: () => void }) {
-  const { t } = useTranslation('discovery');
+  const { t } = useTranslation(['discovery', 'common']);
   const [text, setText] = useState('');
   const chooseArea = useDiscoverStore((state) => state.chooseArea);
-  const deviceAreaMutation = useChooseDeviceArea();
+  const deviceAreaMutation = useChooseDeviceArea(onAreaChosen);
 
   const chooseLocation = (location: Location) => {
     chooseArea(createNamedArea(location));
     onAreaChosen?.();
-  };
-
-  const chooseDeviceArea = () =>
-    deviceAreaMutation.mutate(undefined, {
-      onSuccess: (outcome) => outcome === 'chosen' && onAreaChosen?.(),
-    });
-
-  const openSettings = async () => {
-    try {
-      await Linking.openSettings();
-    } catch {
-      showErrorToast(t('area.settingsFailed'));
-    }
   };
 
   return (
@@ -52,7 +38,7 @@ export function AreaForm({ onAreaChosen }: { onAreaChosen?: () => void }) {
         icon="navigate"
         label={t('area.useDevice')}
         isLoading={deviceAreaMutation.isPending}
-        onPress={chooseDeviceArea}
+        onPress={deviceAreaMutation.mutate}
       />
       {deviceAreaMutation.data === 'permissionRefused' && (
         <Notice message={t('area.permissionRefused')}>
@@ -60,8 +46,8 @@ export function AreaForm({ onAreaChosen }: { onAreaChosen?: () => void }) {
             variant="accent"
             size="small"
             icon="settings-outline"
-            label={t('area.openSettings')}
-            onPress={() => void openSettings()}
+            label={t('common:actions.openSettings')}
+            onPress={() => void openAppSettings()}
             className="-ml-3.5 self-start"
           />
         </Notice>

@@ -1,6 +1,7 @@
 import { buildPhotoUrls } from '@dev/fakeServer/handlers/photos';
 import { createTestServices, startTestServer } from '@dev/testing';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 
@@ -46,13 +47,15 @@ async function renderForm({ maxCount = 12, photoIds = [] as string[] } = {}) {
     <ServicesContext
       value={{ ...services, apiBaseUrl: server.url, connectivity: { subscribe: jest.fn() } }}
     >
-      <BottomSheetModalProvider>
-        <PhotoForm
-          maxCount={maxCount}
-          initialPhotos={photoIds.map((id) => buildPhotoUrls(id))}
-          onSave={onSave}
-        />
-      </BottomSheetModalProvider>
+      <NavigationContainer>
+        <BottomSheetModalProvider>
+          <PhotoForm
+            maxCount={maxCount}
+            initialPhotos={photoIds.map((id) => buildPhotoUrls(id))}
+            onSave={onSave}
+          />
+        </BottomSheetModalProvider>
+      </NavigationContainer>
       <ToastHost />
     </ServicesContext>,
   );
@@ -176,12 +179,13 @@ test('making a photo the cover moves it first', async () => {
   expect(onSave).toHaveBeenCalledWith(['c', 'a', 'b']);
 });
 
-test('a denied camera permission is explained', async () => {
+test('a denied camera permission is explained, with a link to Settings', async () => {
   const { services } = await renderForm();
   services.camera.requestPermission.mockResolvedValue('blocked');
 
   await pressButtons('Add photo', 'Take a photo');
 
   expect(await screen.findByText('Fernfork can’t use the camera')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
   expect(services.photos.takePhoto).not.toHaveBeenCalled();
 });

@@ -6,7 +6,7 @@ import { useServices } from '@/services/ServicesContext';
 import type { PhotoUploads } from './usePhotoUploads';
 
 /** Opens the library or the camera, and adds the result to `uploads`. */
-export function usePhotoPicker(uploads: PhotoUploads) {
+export function usePhotoPicker(uploads: PhotoUploads, onCameraRefused: () => void) {
   const { t } = useTranslation('photos');
   const { camera, photos: photoService } = useServices();
 
@@ -22,7 +22,7 @@ export function usePhotoPicker(uploads: PhotoUploads) {
   async function takePhoto() {
     try {
       if ((await camera.requestPermission()) !== 'granted') {
-        showErrorToast(t('cameraDenied'), t('cameraDeniedHelp'));
+        onCameraRefused();
         return;
       }
       const uri = await photoService.takePhoto();

@@ -1,18 +1,18 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { useDiscoverStore } from '@/stores/discover';
 import { offsetNorth } from '@dev/fakeServer/handlers/discovery';
 import { SW1A_1AA } from '@dev/fakeServer/state';
 import { createTestServices, renderApp, startTestServer } from '@dev/testing';
+import { pressButton } from '@dev/testing/pressButton';
+
+const LEEDS = { kind: 'named', label: 'Leeds', lat: 53.8, lng: -1.55 } as const;
 
 function createServicesWithoutLocation() {
   const services = createTestServices();
   services.location.getPermission.mockResolvedValue('blocked');
   return services;
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('search area', () => {
@@ -45,9 +45,7 @@ describe('search area', () => {
 
   test('"Use my location" replaces a chosen area', async () => {
     const server = await startTestServer();
-    useDiscoverStore
-      .getState()
-      .chooseArea({ kind: 'named', label: 'Leeds', lat: 53.8, lng: -1.55 });
+    useDiscoverStore.getState().chooseArea(LEEDS);
     await renderApp(server);
 
     await pressButton('Search area: Leeds');
@@ -62,6 +60,31 @@ describe('search area', () => {
     await pressButton('Use my location');
 
     expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  });
+
+  test('a permission granted in Settings applies on return to the app', async () => {
+    const services = createServicesWithoutLocation();
+    useDiscoverStore.getState().chooseArea(LEEDS);
+    await renderApp(await startTestServer(), { services });
+    await pressButton('Search area: Leeds');
+    await pressButton('Use my location');
+    await screen.findByRole('button', { name: 'Open Settings' });
+
+    focusManager.setFocused(false);
+    services.location.getPermission.mockResolvedValue('granted');
+    focusManager.setFocused(true);
+
+    expect(await screen.findByRole('button', { name: 'Search area: Near you' })).toBeOnTheScreen();
+  });
+
+  test('the area sheet does not cover a screen that a link opens', async () => {
+    const app = await renderApp(await startTestServer());
+    await pressButton('Search area: Near you');
+
+    await app.openUrl('fernfork://about');
+
+    await screen.findByText('Version 1.0.0');
+    expect(screen.queryByLabelText('Postcode or town', { includeHiddenElements: true })).toBeNull();
   });
 
   test('a name that several towns share is listed with counties and never chosen automatically', async () => {
@@ -190,7 +213,7 @@ describe('results', () => {
     await screen.findByText('0.0 km');
 
     services.location.getCurrentPosition.mockResolvedValue(offsetNorth(SW1A_1AA, 3));
-    await act(() => screen.getByTestId('venue-list').props.refreshControl.props.onRefresh());
+    await act(async () => screen.getByTestId('venue-list').props.refreshControl.props.onRefresh());
 
     expect(await screen.findByText('3.0 km')).toBeOnTheScreen();
   });
