@@ -16,7 +16,7 @@ interface WelcomeHeroProps {
 }
 
 export function WelcomeHero({ isCompact }: WelcomeHeroProps) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation('common');
   const colors = useThemeColors();
   const { top } = useSafeAreaInsets();
 
@@ -39,7 +39,7 @@ export function WelcomeHero({ isCompact }: WelcomeHeroProps) {
           <LogoMark size={isCompact ? 32 : 72} color="white" />
         </View>
         <Text variant="display" color="onPrimaryContainer">
-          {t('welcome.appName')}
+          {t('appName')}
         </Text>
       </View>
     </View>

@@ -27,7 +27,7 @@ const ATTRIBUTIONS = [
 ] as const;
 
 export function AboutScreen() {
-  const { t } = useTranslation(['account', 'auth']);
+  const { t } = useTranslation(['account', 'auth', 'common']);
   const version = Constants.expoConfig?.version;
 
   return (
@@ -37,7 +37,7 @@ export function AboutScreen() {
           <LogoMark size={48} color="white" />
         </View>
         <View className="items-center">
-          <Text variant="headline">{t('auth:welcome.appName')}</Text>
+          <Text variant="headline">{t('common:appName')}</Text>
           {version ? <Text color="textMuted">{t('about.version', { version })}</Text> : null}
         </View>
         <Text color="textSecondary" className="text-center">
