@@ -1,9 +1,6 @@
 import { renderApp, startTestServer } from '@dev/testing';
+import { pressButton } from '@dev/testing/pressButton';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openEditor() {
   const server = await startTestServer();

@@ -1,6 +1,7 @@
 import { renderApp } from '@dev/testing';
 import { scanText, startLoyaltyServer } from '@dev/testing/loyalty';
-import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '@dev/testing/pressButton';
+import { screen } from '@testing-library/react-native';
 
 import { buildRewardLink } from '@/lib/loyalty/codes';
 
@@ -50,7 +51,7 @@ test('acceptance check 8: a reward is handed over once, then "Already redeemed"'
   expect(await screen.findByText('For Priya')).toBeOnTheScreen();
   expect(screen.getByText('Free coffee')).toBeOnTheScreen();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Scan next' }));
+  await pressButton('Scan next');
   await scanText(rewardLink);
   expect(await screen.findByText('Already redeemed')).toBeOnTheScreen();
 });

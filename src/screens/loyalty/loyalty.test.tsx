@@ -1,5 +1,6 @@
 import { createTestServices, emitLiveEvent, renderApp } from '@dev/testing';
 import { scanText, startLoyaltyServer } from '@dev/testing/loyalty';
+import { pressButton } from '@dev/testing/pressButton';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { StampRequest } from '@/lib/api/generated';
@@ -59,11 +60,11 @@ describe('scanner', () => {
       await screen.findByLabelText('Stamp code'),
       server.loyalty.issueCode(venue.id).nonce,
     );
-    await userEvent.press(screen.getByRole('button', { name: 'Add stamp' }));
+    await pressButton('Add stamp');
     await screen.findByText('Gateway timeout');
     stopRefusing();
 
-    await userEvent.press(screen.getByRole('button', { name: 'Add stamp' }));
+    await pressButton('Add stamp');
 
     await screen.findByText('Stamp added');
     const [first, second] = server
@@ -184,7 +185,7 @@ describe('counter', () => {
     await renderApp(server, { user: owner, path: `/my-venues/${venue.id}/stamp-code`, services });
     await screen.findByRole('img', { name: 'Stamp QR code' });
 
-    await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+    await pressButton('Back');
 
     expect(services.display.setFullBrightness.mock.calls).toEqual([[true], [false]]);
     expect(services.display.setKeepAwake.mock.calls).toEqual([[true], [false]]);
@@ -195,9 +196,9 @@ describe('counter', () => {
     server.loyalty.setTemplate(venue.id, { active: false });
     await renderApp(server, { user: owner, path: `/my-venues/${venue.id}/stamp-code` });
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Stamp card settings' }));
+    await pressButton('Stamp card settings');
     fireEvent(await screen.findByRole('switch', { name: 'Give stamps' }), 'valueChange', true);
-    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Save');
 
     expect(await screen.findByRole('img', { name: 'Stamp QR code' })).toBeOnTheScreen();
   });
@@ -209,7 +210,7 @@ describe('settings', () => {
     await renderApp(server, { user: owner, path: `/my-venues/${venue.id}/stamp-card` });
 
     await userEvent.paste(await screen.findByLabelText('Reward'), 'A slice of cake');
-    await userEvent.press(screen.getByRole('button', { name: 'Increase Stamps needed' }));
+    await pressButton('Increase Stamps needed');
 
     expect(screen.getByText('A slice of cake')).toBeOnTheScreen();
     expect(screen.getByText('3/6')).toBeOnTheScreen();
@@ -221,7 +222,7 @@ describe('settings', () => {
     await userEvent.paste(await screen.findByLabelText('Reward'), 'A slice of cake');
     await app.setOnline(false);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Save');
 
     expect(
       await screen.findByText('You’re offline. This needs a network connection.'),

@@ -1,4 +1,5 @@
 import { renderApp, startTestServer } from '@dev/testing';
+import { pressButton } from '@dev/testing/pressButton';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 /** Opens the form for a new dish, and enters a name and `price`. */
@@ -8,7 +9,7 @@ async function enterDish(price: string) {
   const venue = server.state.createVenue({ ownerId: user.id });
   const menu = server.menus.createMenu(venue.id, 'Lunch');
   await renderApp(server, { user, path: `/my-venues/${venue.id}/menus` });
-  await userEvent.press(await screen.findByRole('button', { name: 'Add dish to Lunch' }));
+  await pressButton('Add dish to Lunch');
   fireEvent.changeText(await screen.findByLabelText('Dish name'), 'Soup');
   fireEvent.changeText(screen.getByLabelText('Price'), price);
   return menu;
@@ -17,7 +18,7 @@ async function enterDish(price: string) {
 test('a price with three decimals is refused with the reason', async () => {
   const menu = await enterDish('4.555');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Save dish' }));
+  await pressButton('Save dish');
 
   expect(await screen.findByText(/no more than two digits for the pence/)).toBeOnTheScreen();
   expect(menu.dishes).toEqual([]);
@@ -30,7 +31,7 @@ test.each([
   const menu = await enterDish('£4.5');
   await userEvent.press(screen.getByRole('radio', { name: choice }));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Save dish' }));
+  await pressButton('Save dish');
 
   await screen.findByText('Soup saved');
   expect(menu.dishes).toMatchObject([{ pricePence: 450, allergens }]);
@@ -39,7 +40,7 @@ test.each([
 test('saving and adding another lists the dish and clears the form', async () => {
   await enterDish('4.50');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Save and add another' }));
+  await pressButton('Save and add another');
 
   expect(
     await screen.findByLabelText('Edit Soup, £4.50', { includeHiddenElements: true }),
@@ -50,7 +51,7 @@ test('saving and adding another lists the dish and clears the form', async () =>
 test('closing a changed dish asks first', async () => {
   await enterDish('4.50');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

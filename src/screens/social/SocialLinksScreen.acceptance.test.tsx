@@ -1,4 +1,5 @@
 import { createTestServices, emitLiveEvent, renderApp, startTestServer } from '@dev/testing';
+import { pressButton } from '@dev/testing/pressButton';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 async function createVenueOwner() {
@@ -15,10 +16,6 @@ async function createVenueOwner() {
     emitConnectionChange: () =>
       act(() => emitLiveEvent({ type: 'meta_connection_changed', venueId })),
   };
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('acceptance check 12: a sync with revoked access shows Failed, the message and Reconnect', async () => {

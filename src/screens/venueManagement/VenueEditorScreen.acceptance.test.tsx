@@ -1,5 +1,6 @@
 import { createTestServices, renderApp, startTestServer } from '@dev/testing';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '@dev/testing/pressButton';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 test('acceptance check 4: Publish is blocked without a photo and succeeds with one', async () => {
   const message = 'A published venue needs at least one photo.';
@@ -14,14 +15,14 @@ test('acceptance check 4: Publish is blocked without a photo and succeeds with o
   await renderApp(server, { user: server.state.createUser(), path: '/venue-editor', services });
 
   fireEvent.changeText(await screen.findByLabelText('Venue name'), 'Moss');
-  await userEvent.press(screen.getByRole('button', { name: 'Publish' }));
+  await pressButton('Publish');
   expect(await screen.findAllByText(message)).not.toHaveLength(0);
 
   stopRefusing();
-  await userEvent.press(screen.getByRole('button', { name: 'Add photo' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Choose from library' }));
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
   await screen.findByRole('button', { name: 'Remove photo 1' });
-  await userEvent.press(screen.getByRole('button', { name: 'Publish' }));
+  await pressButton('Publish');
 
   expect(await screen.findByText('Published')).toBeOnTheScreen();
   expect(server.state.venues.size).toBe(1);

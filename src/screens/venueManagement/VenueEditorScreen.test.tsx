@@ -1,5 +1,6 @@
 import { buildPhotoUrls } from '@dev/fakeServer/handlers/photos';
 import { createTestServices, renderApp, startTestServer } from '@dev/testing';
+import { pressButton } from '@dev/testing/pressButton';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 async function openEditor(section: string, photoIds: string[] = []) {
@@ -13,10 +14,6 @@ async function openEditor(section: string, photoIds: string[] = []) {
   });
   await screen.findByRole('button', { name: 'Save' });
   return { server, app, venueId, getVenue: () => server.venueManagement.getManagedVenue(venueId) };
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a server error appears beside its field, and the input stays', async () => {

@@ -1,4 +1,5 @@
 import { renderApp, startTestServer } from '@dev/testing';
+import { pressButton } from '@dev/testing/pressButton';
 import { screen, userEvent } from '@testing-library/react-native';
 
 async function openApplication() {
@@ -20,9 +21,6 @@ async function chooseScores(scores: number[]) {
     await userEvent.press(options[categoryIndex]!);
   }
 }
-
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 test('acceptance check 9: scoring 4, 4, 5, 3, 4 and approving verifies the venue at 4.0', async () => {
   const { venue } = await openApplication();

@@ -1,5 +1,6 @@
 import { emitLiveEvent, renderApp, startTestServer } from '@dev/testing';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '@dev/testing/pressButton';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const DRAFT_PATH = '/v1/venues/{venueId}/verification/draft';
 
@@ -11,8 +12,6 @@ async function setUpVenue() {
   return { server, venue, openScreen, verification: server.verification.getVerification(venue.id) };
 }
 
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 const typeWasteNote = async (note: string) =>
   fireEvent.changeText(await screen.findByLabelText('Waste note'), note);
 
