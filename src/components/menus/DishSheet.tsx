@@ -4,13 +4,12 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
 import { Dialog } from '@/components/shared/Dialog';
-import { DiscardChangesDialog } from '@/components/shared/DiscardChangesDialog';
-import { Sheet } from '@/components/shared/Sheet';
 import { useDishForm } from '@/hooks/menus/useDishForm';
 import { useDeleteDish } from '@/hooks/menus/useMenus';
 import type { DishDetail, MenuDetail } from '@/lib/api/generated';
 
 import { DishFields } from './DishFields';
+import { MenuFormSheet } from './MenuFormSheet';
 
 interface DishSheetProps {
   venueId: string;
@@ -24,9 +23,8 @@ export function DishSheet({ venueId, menu, dish, onClose }: DishSheetProps) {
   const { t } = useTranslation(['menus', 'common']);
   const { form, isSaving, saveDish } = useDishForm(venueId, menu.id, dish);
   const deletion = useDeleteDish(venueId);
-  const [openDialog, setOpenDialog] = useState<'discard' | 'delete' | null>(null);
-  const closeDialog = () => setOpenDialog(null);
-  const { isDirty } = form.formState;
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const closeDialog = () => setIsConfirmingDeletion(false);
 
   const startNextDish = () => {
     form.reset(undefined, { keepFieldsRef: true });
@@ -35,11 +33,10 @@ export function DishSheet({ venueId, menu, dish, onClose }: DishSheetProps) {
 
   return (
     <>
-      <Sheet
-        isOpen
+      <MenuFormSheet
         isFullHeight
-        isDismissible={!isDirty}
-        onClose={isDirty ? () => setOpenDialog('discard') : onClose}
+        hasChanges={form.formState.isDirty}
+        onClose={onClose}
         title={t(dish ? 'dish.edit' : 'dish.add')}
         description={menu.name}
       >
@@ -51,7 +48,7 @@ export function DishSheet({ venueId, menu, dish, onClose }: DishSheetProps) {
               label={t('dish.delete')}
               variant="destructive"
               disabled={isSaving}
-              onPress={() => setOpenDialog('delete')}
+              onPress={() => setIsConfirmingDeletion(true)}
             />
           ) : (
             <Button
@@ -62,15 +59,10 @@ export function DishSheet({ venueId, menu, dish, onClose }: DishSheetProps) {
             />
           )}
         </View>
-      </Sheet>
-      <DiscardChangesDialog
-        isOpen={openDialog === 'discard'}
-        onClose={closeDialog}
-        onDiscard={onClose}
-      />
+      </MenuFormSheet>
       {dish && (
         <Dialog
-          isOpen={openDialog === 'delete'}
+          isOpen={isConfirmingDeletion}
           tone="error"
           icon="trash-outline"
           title={t('dish.deleteTitle', { name: dish.name })}

@@ -55,3 +55,16 @@ test('closing a changed dish asks first', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('closing a changed menu name asks first', async () => {
+  const server = await startTestServer();
+  const user = server.state.createUser();
+  const venue = server.state.createVenue({ ownerId: user.id });
+  await renderApp(server, { user, path: `/my-venues/${venue.id}/menus` });
+  await pressButton('Add menu');
+  fireEvent.changeText(await screen.findByLabelText('Menu name'), 'Brunch');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
