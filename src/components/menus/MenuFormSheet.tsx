@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { DiscardChangesDialog } from '@/components/shared/DiscardChangesDialog';
 import { Sheet } from '@/components/shared/Sheet';
+import { useIsSignedIn } from '@/stores/session';
 
 interface MenuFormSheetProps {
   title: string;
@@ -14,13 +15,15 @@ interface MenuFormSheetProps {
 
 /** A sheet that asks for confirmation before it closes with unsaved changes. */
 export function MenuFormSheet({ hasChanges, onClose, ...sheetProps }: MenuFormSheetProps) {
+  // A sheet covers every screen, so it hides during sign-in. Its form keeps the values.
+  const isSignedIn = useIsSignedIn();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <>
       <Sheet
         {...sheetProps}
-        isOpen
+        isOpen={isSignedIn}
         isDismissible={!hasChanges}
         onClose={hasChanges ? () => setIsConfirming(true) : onClose}
       />

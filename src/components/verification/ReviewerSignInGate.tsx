@@ -1,19 +1,18 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SignInPrompt } from '@/components/auth/SignInPrompt';
-import { useIsSignedIn } from '@/stores/session';
+import { SignInGate, type SignInGateProps } from '@/components/auth/SignInGate';
 
 /** The server checks the reviewer role, and its refusal appears as the error state of `children`. */
-export function ReviewerSignInGate({ children }: { children: ReactNode }) {
+export function ReviewerSignInGate(props: Omit<SignInGateProps, 'prompt'>) {
   const { t } = useTranslation('verification');
-  if (useIsSignedIn()) return children;
-
   return (
-    <SignInPrompt
-      icon="shield-checkmark-outline"
-      title={t('reviewerSignIn.title')}
-      message={t('reviewerSignIn.message')}
+    <SignInGate
+      {...props}
+      prompt={{
+        icon: 'shield-checkmark-outline',
+        title: t('reviewerSignIn.title'),
+        message: t('reviewerSignIn.message'),
+      }}
     />
   );
 }

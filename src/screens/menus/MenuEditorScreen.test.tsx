@@ -61,7 +61,7 @@ test('closing a changed menu name asks first', async () => {
   const user = server.state.createUser();
   const venue = server.state.createVenue({ ownerId: user.id });
   await renderApp(server, { user, path: `/my-venues/${venue.id}/menus` });
-  await pressButton('Add menu');
+  await pressButton('Add a menu');
   fireEvent.changeText(await screen.findByLabelText('Menu name'), 'Brunch');
 
   await pressButton('Close');

@@ -26,13 +26,14 @@ export function MenuEditorScreen({ route }: RootScreenProps<'MenuEditor'>) {
   const { t } = useTranslation('menus');
   const query = useMenus(venueId);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const isFormOpen = sheet?.kind === 'name' || sheet?.kind === 'dish';
   const sheetProps = { venueId, onClose: () => setSheet(null) };
   const addAction = { label: t('menu.add'), onPress: () => setSheet({ kind: 'name' }) };
   const menus = query.data?.items ?? [];
   const addButton = menus.length > 0 && <IconButton icon="add" variant="tinted" {...addAction} />;
 
   return (
-    <VenueSignInGate title={t('title')}>
+    <VenueSignInGate title={t('title')} shouldStayMounted={isFormOpen}>
       <ScrollScreen
         header={<Header variant="list" title={t('title')} actions={addButton} />}
         onRefresh={query.refetch}

@@ -15,8 +15,8 @@ export function ReportQueueScreen() {
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('open');
 
   return (
-    <Screen header={<Header variant="list" title={t('queue.title')} />}>
-      <ReviewerSignInGate>
+    <ReviewerSignInGate title={t('queue.title')}>
+      <Screen header={<Header variant="list" title={t('queue.title')} />}>
         <SegmentedControl
           label={t('queue.title')}
           options={SEGMENTS.map((value) => ({ value, label: t(`queue.segments.${value}`) }))}
@@ -25,7 +25,7 @@ export function ReportQueueScreen() {
           className="mx-4 mb-1 mt-4"
         />
         {segment === 'open' ? <OpenReportList /> : <HiddenVenueList />}
-      </ReviewerSignInGate>
-    </Screen>
+      </Screen>
+    </ReviewerSignInGate>
   );
 }

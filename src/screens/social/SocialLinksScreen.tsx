@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { SignInPrompt } from '@/components/auth/SignInPrompt';
+import { SignInGate } from '@/components/auth/SignInGate';
 import { Header } from '@/components/shared/Header';
-import { QueryView } from '@/components/shared/QueryView';
-import { ScrollScreen } from '@/components/shared/ScrollScreen';
-import { SkeletonList } from '@/components/shared/SkeletonList';
+import { QueryScreen } from '@/components/shared/QueryScreen';
 import { MetaConnectCard } from '@/components/social/MetaConnectCard';
 import { MetaConnectionCard } from '@/components/social/MetaConnectionCard';
 import { MetaPageSheet } from '@/components/social/MetaPageSheet';
@@ -23,44 +21,40 @@ export function SocialLinksScreen({ route, navigation }: RootScreenProps<'Social
   const loginProps = { isLoggingIn: login.isPending, onLogIn: () => login.mutate() };
   const header = <Header title={t('title')} />;
 
-  if (!isSignedIn) {
-    return (
-      <ScrollScreen header={header}>
-        <SignInPrompt
-          icon="share-social-outline"
-          title={t('signedOut.title')}
-          message={t('signedOut.message')}
-        />
-      </ScrollScreen>
-    );
-  }
-
-  if (!query.data) {
-    return (
-      <ScrollScreen header={header}>
-        <QueryView query={query} skeleton={<SkeletonList variant="form" />}>
-          {() => null}
-        </QueryView>
-      </ScrollScreen>
-    );
-  }
-
-  const { metaConnection, isMetaSyncAvailable } = query.data;
   return (
-    <SocialLinksForm venueId={venueId} settings={query.data} header={header}>
-      {metaConnection && (
-        <MetaConnectionCard venueId={venueId} connection={metaConnection} {...loginProps} />
-      )}
-      {!metaConnection && isMetaSyncAvailable && <MetaConnectCard {...loginProps} />}
-      {connectCode ? (
-        <MetaPageSheet
-          venueId={venueId}
-          connectCode={connectCode}
-          connectedPageId={metaConnection?.pageId}
-          onLogIn={loginProps.onLogIn}
-          onClose={() => navigation.setParams({ connectCode: undefined })}
-        />
-      ) : null}
-    </SocialLinksForm>
+    <SignInGate
+      title={t('title')}
+      prompt={{
+        icon: 'share-social-outline',
+        title: t('signedOut.title'),
+        message: t('signedOut.message'),
+      }}
+      shouldStayMounted
+    >
+      <QueryScreen header={header} query={query}>
+        {(settings) => (
+          <SocialLinksForm venueId={venueId} settings={settings} header={header}>
+            {settings.metaConnection ? (
+              <MetaConnectionCard
+                venueId={venueId}
+                connection={settings.metaConnection}
+                {...loginProps}
+              />
+            ) : (
+              settings.isMetaSyncAvailable && <MetaConnectCard {...loginProps} />
+            )}
+            {connectCode && isSignedIn ? (
+              <MetaPageSheet
+                venueId={venueId}
+                connectCode={connectCode}
+                connectedPageId={settings.metaConnection?.pageId}
+                onLogIn={loginProps.onLogIn}
+                onClose={() => navigation.setParams({ connectCode: undefined })}
+              />
+            ) : null}
+          </SocialLinksForm>
+        )}
+      </QueryScreen>
+    </SignInGate>
   );
 }

@@ -24,8 +24,8 @@ export function ReviewerQueueScreen({ navigation }: RootScreenProps<'ReviewerQue
   );
 
   return (
-    <Screen header={<Header variant="list" title={t('queue.title')} actions={reportsButton} />}>
-      <ReviewerSignInGate>
+    <ReviewerSignInGate title={t('queue.title')}>
+      <Screen header={<Header variant="list" title={t('queue.title')} actions={reportsButton} />}>
         <SegmentedControl
           label={t('queue.segmentsLabel')}
           options={QUEUE_STATES.map((value) => ({ value, label: t(`queue.segments.${value}`) }))}
@@ -34,7 +34,7 @@ export function ReviewerQueueScreen({ navigation }: RootScreenProps<'ReviewerQue
           className="mx-4 mb-1 mt-4"
         />
         <ApplicationList key={state} state={state} />
-      </ReviewerSignInGate>
-    </Screen>
+      </Screen>
+    </ReviewerSignInGate>
   );
 }

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { QueryView } from '@/components/shared/QueryView';
-import { ScrollScreen } from '@/components/shared/ScrollScreen';
-import { SkeletonList } from '@/components/shared/SkeletonList';
+import { QueryScreen } from '@/components/shared/QueryScreen';
 import { useManagedVenue } from '@/hooks/venueManagement/useManagedVenue';
 import type { VenueEditorSection } from '@/lib/routeParams';
 
@@ -17,13 +15,10 @@ interface SavedVenueFormProps {
 /** Loads the venue, then shows its form. */
 export function SavedVenueForm({ header, venueId, section }: SavedVenueFormProps) {
   const query = useManagedVenue(venueId);
-  if (query.data) return <VenueForm header={header} venue={query.data} section={section} />;
 
   return (
-    <ScrollScreen header={header}>
-      <QueryView query={query} skeleton={<SkeletonList variant="form" />}>
-        {() => null}
-      </QueryView>
-    </ScrollScreen>
+    <QueryScreen header={header} query={query}>
+      {(venue) => <VenueForm header={header} venue={venue} section={section} />}
+    </QueryScreen>
   );
 }

@@ -13,7 +13,6 @@ import {
 } from '@/components/shared/DiscardChangesGuard';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { SectionHeader } from '@/components/shared/SectionHeader';
-import { useRequireSignIn } from '@/hooks/auth/useRequireSignIn';
 import { usePhotoUploads } from '@/hooks/photos/usePhotoUploads';
 import { useVenueEditor, type SaveAction } from '@/hooks/venueManagement/useVenueEditor';
 import type { ManagedVenue } from '@/lib/api/generated';
@@ -42,7 +41,6 @@ interface VenueFormProps {
 export function VenueForm({ header, venue, section }: VenueFormProps) {
   const { t } = useTranslation(['venueManagement', 'common']);
   const navigation = useNavigation<RootNavigation>();
-  const requireSignIn = useRequireSignIn();
   const guardRef = useRef<DiscardChangesGuardHandle>(null);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const sectionOffsetsRef = useRef(new Map<VenueEditorSection, number>());
@@ -71,7 +69,7 @@ export function VenueForm({ header, venue, section }: VenueFormProps) {
   });
 
   const submitForm = (action: SaveAction) => {
-    if (confirmUploadsFinished(uploads)) requireSignIn(() => editor.submitForm(action));
+    if (confirmUploadsFinished(uploads)) editor.submitForm(action);
   };
 
   const contentBySection: Record<VenueEditorSection, ReactNode> = {
