@@ -36,6 +36,15 @@ test('a diner is told that the hub is for venue owners', async () => {
   expect(await screen.findByText('For venue owners')).toBeOnTheScreen();
 });
 
+test('a link to the editor shows no form to a user who is not a reviewer', async () => {
+  const server = await startTestServer();
+
+  await renderApp(server, { user: server.state.createUser(), path: '/article-editor' });
+
+  expect(await screen.findByText('For reviewers')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Title')).toBeNull();
+});
+
 test('a new article needs a title and a topic before it is sent', async () => {
   const server = await startTestServer();
   await renderApp(server, {
