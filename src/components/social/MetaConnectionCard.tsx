@@ -28,6 +28,7 @@ export function MetaConnectionCard({
   const sync = useRequestMetaSync(venueId);
   const disconnect = useDisconnectMetaPage(venueId);
   const [isConfirming, setIsConfirming] = useState(false);
+  const closeDialog = () => setIsConfirming(false);
   const { pageName, syncState, needsReconnect } = connection;
 
   return (
@@ -63,13 +64,13 @@ export function MetaConnectionCard({
       </View>
       <Dialog
         isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        onClose={closeDialog}
         icon="unlink-outline"
         tone="error"
         title={t('disconnect.title')}
         message={t('disconnect.message', { pageName })}
         confirmLabel={t('connection.disconnect')}
-        onConfirm={() => disconnect.mutate({ path: { venueId } })}
+        onConfirm={() => disconnect.mutate({ path: { venueId } }, { onError: closeDialog })}
         isLoading={disconnect.isPending}
       />
     </InfoCard>

@@ -1,6 +1,6 @@
 import { createTestServices, emitLiveEvent, renderApp, startTestServer } from '@dev/testing';
 import { pressButton } from '@dev/testing/pressButton';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 async function createVenueOwner() {
   const server = await startTestServer();
@@ -92,4 +92,17 @@ test('a sync result keeps the link that is being typed', async () => {
 
   await screen.findByText('Synced');
   expect(screen.getByLabelText('Instagram')).toHaveDisplayValue('@fern');
+});
+
+test('a failed disconnection closes its dialog, which would cover the toast', async () => {
+  const { server, venueId, openScreen } = await createVenueOwner();
+  server.social.connectPage(venueId);
+  const app = await openScreen();
+  await pressButton('Disconnect');
+  await app.setOnline(false);
+
+  await userEvent.press(screen.getAllByRole('button', { name: 'Disconnect' }).at(-1)!);
+
+  expect(await screen.findByText(/needs a network connection/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull());
 });
