@@ -1,7 +1,7 @@
 import { i18n } from './i18n';
 import { showErrorToast, showInfoToast } from './toast';
 
-interface UploadState {
+export interface UploadState {
   isUploading: boolean;
   hasFailedUploads: boolean;
 }

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,11 +7,10 @@ import { DiscardChangesGuard } from '@/components/shared/DiscardChangesGuard';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { SectionHeader } from '@/components/shared/SectionHeader';
 import { Text } from '@/components/shared/Text';
-import type { PhotoUploads } from '@/hooks/photos/usePhotoUploads';
 import { useApplicationForm } from '@/hooks/verification/useApplicationForm';
-import type { VenueVerification } from '@/lib/api/generated';
+import type { VenueVerification, SustainabilityCategory } from '@/lib/api/generated';
 import { formatDate } from '@/lib/formatters';
-import { confirmUploadsFinished } from '@/lib/photoUploads';
+import { confirmUploadsFinished, type UploadState } from '@/lib/photoUploads';
 import { CATEGORIES } from '@/lib/venueAttributes';
 
 import { CategoryFormCard } from './CategoryFormCard';
@@ -26,10 +25,21 @@ interface ApplicationFormProps {
 export function ApplicationForm({ header, venueId, verification }: ApplicationFormProps) {
   const { t } = useTranslation('verification');
   const form = useApplicationForm(venueId, verification);
-  const uploadsRef = useRef<PhotoUploads[]>([]);
+  const [uploadStateByCategory, setUploadStateByCategory] = useState<Record<string, UploadState>>(
+    {},
+  );
+  const storeUploadState = useCallback(
+    (category: SustainabilityCategory, state: UploadState) =>
+      setUploadStateByCategory((states) => ({ ...states, [category]: state })),
+    [],
+  );
+  const uploadStates = Object.values(uploadStateByCategory);
+  const hasUnfinishedUploads = uploadStates.some(
+    (state) => state.isUploading || state.hasFailedUploads,
+  );
 
   const runAfterUploads = (action: () => Promise<void>) => {
-    if (confirmUploadsFinished(uploadsRef.current)) void action();
+    if (confirmUploadsFinished(uploadStates)) void action();
   };
 
   const actions = (
@@ -69,13 +79,11 @@ export function ApplicationForm({ header, venueId, verification }: ApplicationFo
             control={form.control}
             category={category}
             index={index}
-            uploadsRef={(uploads) => {
-              if (uploads) uploadsRef.current[index] = uploads;
-            }}
+            onUploadStateChange={storeUploadState}
           />
         ))}
       </View>
-      <DiscardChangesGuard hasChanges={form.hasChanges} />
+      <DiscardChangesGuard hasChanges={form.hasChanges || hasUnfinishedUploads} />
     </FormScreen>
   );
 }

@@ -1,13 +1,14 @@
-import { useImperativeHandle, type Ref } from 'react';
+import { useEffect } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { FormTextField } from '@/components/shared/FormTextField';
 import { InfoCard } from '@/components/shared/InfoCard';
-import { usePhotoUploads, type PhotoUploads } from '@/hooks/photos/usePhotoUploads';
+import { usePhotoUploads } from '@/hooks/photos/usePhotoUploads';
 import type { ApplicationFormValues } from '@/hooks/verification/useApplicationForm';
 import type { SustainabilityCategory } from '@/lib/api/generated';
+import type { UploadState } from '@/lib/photoUploads';
 import { CATEGORY_ICONS } from '@/lib/venueAttributes';
 
 import { RubricDisclosure } from './RubricDisclosure';
@@ -19,11 +20,16 @@ interface CategoryFormCardProps {
   control: Control<ApplicationFormValues>;
   category: SustainabilityCategory;
   index: number;
-  /** Lets the form check for unfinished uploads before it saves. */
-  uploadsRef: Ref<PhotoUploads>;
+  /** Lets the form check for unfinished uploads before it saves or closes. Must be stable. */
+  onUploadStateChange: (category: SustainabilityCategory, state: UploadState) => void;
 }
 
-export function CategoryFormCard({ control, category, index, uploadsRef }: CategoryFormCardProps) {
+export function CategoryFormCard({
+  control,
+  category,
+  index,
+  onUploadStateChange,
+}: CategoryFormCardProps) {
   const { t } = useTranslation(['verification', 'common']);
   const { field } = useController({ control, name: `categories.${index}.photos` });
   const uploads = usePhotoUploads({
@@ -32,7 +38,12 @@ export function CategoryFormCard({ control, category, index, uploadsRef }: Categ
     photos: field.value,
     onChange: field.onChange,
   });
-  useImperativeHandle(uploadsRef, () => uploads);
+  const { isUploading, hasFailedUploads } = uploads;
+  useEffect(
+    () => onUploadStateChange(category, { isUploading, hasFailedUploads }),
+    [onUploadStateChange, category, isUploading, hasFailedUploads],
+  );
+
   const categoryName = t(`common:categories.${category}`);
 
   return (

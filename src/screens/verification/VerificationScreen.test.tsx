@@ -1,6 +1,6 @@
-import { emitLiveEvent, renderApp, startTestServer } from '@dev/testing';
+import { emitLiveEvent, renderApp, startTestServer, createTestServices } from '@dev/testing';
 import { pressButton } from '@dev/testing/pressButton';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 const DRAFT_PATH = '/v1/venues/{venueId}/verification/draft';
 
@@ -9,7 +9,13 @@ async function setUpVenue() {
   const user = server.state.createUser();
   const venue = server.state.createVenue({ ownerId: user.id });
   const openScreen = () => renderApp(server, { user, path: `/my-venues/${venue.id}/verification` });
-  return { server, venue, openScreen, verification: server.verification.getVerification(venue.id) };
+  return {
+    server,
+    user,
+    venue,
+    openScreen,
+    verification: server.verification.getVerification(venue.id),
+  };
 }
 
 const typeWasteNote = async (note: string) =>
@@ -37,6 +43,21 @@ test('submitting offline says so and keeps the notes', async () => {
 
   expect(await screen.findByText(/This needs a network connection/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('We weigh it nightly')).toBeOnTheScreen();
+});
+
+test('leaving with a failed evidence upload asks first', async () => {
+  const { server, user, venue } = await setUpVenue();
+  const services = createTestServices();
+  services.photos.pickPhotos.mockResolvedValue(['file:///bins.jpg']);
+  services.photos.compressPhoto.mockRejectedValue(new Error('Unreadable file'));
+  await renderApp(server, { user, services, path: `/my-venues/${venue.id}/verification` });
+  await userEvent.press((await screen.findAllByRole('button', { name: /^Add photo/ }))[0]!);
+  await pressButton('Choose from library');
+  await screen.findByRole('button', { name: /^Retry/ });
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('after a conflict, saving again replaces the newer draft', async () => {
