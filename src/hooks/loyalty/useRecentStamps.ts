@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useLiveEvent } from '@/hooks/liveUpdates/useLiveEvent';
+import { useVenueEvent } from '@/hooks/liveUpdates/useLiveEvent';
 import type { RecentStamp } from '@/lib/api/generated';
 import { listRecentStampsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { useServices } from '@/services/ServicesContext';
@@ -16,8 +16,7 @@ export function useRecentStamps(venueId: string): RecentStamp[] {
     refetchInterval: REFETCH_INTERVAL_MS,
   });
 
-  useLiveEvent('stamp_added', (event) => {
-    if (event.venueId !== venueId) return;
+  useVenueEvent('stamp_added', venueId, () => {
     haptics.playHaptic('impact');
     void refetch();
   });

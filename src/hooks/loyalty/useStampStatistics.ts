@@ -1,17 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useLiveEvent } from '@/hooks/liveUpdates/useLiveEvent';
+import { useVenueEvent } from '@/hooks/liveUpdates/useLiveEvent';
 import { getStampStatisticsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
-import type { LiveEvent } from '@/lib/liveUpdates/events';
 
 export function useStampStatistics(venueId: string) {
   const query = useQuery(getStampStatisticsOptions({ path: { venueId } }));
 
-  function refetchForVenue(event: LiveEvent): void {
-    if (event.venueId === venueId) void query.refetch();
-  }
-  useLiveEvent('stamp_added', refetchForVenue);
-  useLiveEvent('reward_redeemed', refetchForVenue);
+  useVenueEvent('stamp_added', venueId, query.refetch);
+  useVenueEvent('reward_redeemed', venueId, query.refetch);
 
   return query;
 }

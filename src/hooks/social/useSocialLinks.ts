@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useLiveEvent } from '@/hooks/liveUpdates/useLiveEvent';
+import { useVenueEvent } from '@/hooks/liveUpdates/useLiveEvent';
 import type { SocialSettings } from '@/lib/api/generated';
 import { getSocialLinksOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { useIsSignedIn } from '@/stores/session';
@@ -16,9 +16,7 @@ export function useSocialLinks(venueId: string) {
       state.data?.metaConnection?.syncState === 'pending' && PENDING_SYNC_POLL_INTERVAL_MS,
   });
 
-  useLiveEvent('meta_connection_changed', (event) => {
-    if (event.venueId === venueId) void query.refetch();
-  });
+  useVenueEvent('meta_connection_changed', venueId, query.refetch);
 
   return query;
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
-import { useLiveEvent } from '@/hooks/liveUpdates/useLiveEvent';
+import { useVenueEvent } from '@/hooks/liveUpdates/useLiveEvent';
 import { getManagedVenueOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { useIsSignedIn } from '@/stores/session';
 
@@ -12,8 +12,6 @@ export function useManagedVenue(venueId: string) {
     enabled: useIsSignedIn(),
     subscribed: useIsFocused(),
   });
-  useLiveEvent('venue_visibility_changed', (event) => {
-    if (event.venueId === venueId) void query.refetch();
-  });
+  useVenueEvent('venue_visibility_changed', venueId, query.refetch);
   return query;
 }

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useLiveEvent } from '@/hooks/liveUpdates/useLiveEvent';
+import { useVenueEvent } from '@/hooks/liveUpdates/useLiveEvent';
 import {
   createVenueInviteMutation,
   getVenueTeamOptions,
@@ -21,9 +21,7 @@ export function useVenueTeam(venueId: string) {
     ...getVenueTeamOptions({ path: { venueId } }),
     enabled: useIsSignedIn(),
   });
-  useLiveEvent('team_changed', (event) => {
-    if (event.venueId === venueId) void query.refetch();
-  });
+  useVenueEvent('team_changed', venueId, query.refetch);
   return query;
 }
 

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useLiveEvent } from '@/hooks/liveUpdates/useLiveEvent';
+import { useVenueEvent } from '@/hooks/liveUpdates/useLiveEvent';
 import { getVenueVerificationOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { useIsSignedIn } from '@/stores/session';
 
@@ -10,11 +10,8 @@ export function useVenueVerification(venueId: string) {
     enabled: useIsSignedIn(),
   });
 
-  const refetchIfAffected = (event: { venueId?: string | null }) => {
-    if (event.venueId === venueId) void query.refetch();
-  };
-  useLiveEvent('verification_changed', refetchIfAffected);
-  useLiveEvent('venue_visibility_changed', refetchIfAffected);
+  useVenueEvent('verification_changed', venueId, query.refetch);
+  useVenueEvent('venue_visibility_changed', venueId, query.refetch);
 
   return query;
 }

@@ -1,5 +1,16 @@
+export type LiveEventType =
+  | 'ready'
+  | 'heartbeat'
+  | 'stamp_added'
+  | 'stamp_card_updated'
+  | 'reward_redeemed'
+  | 'team_changed'
+  | 'verification_changed'
+  | 'venue_visibility_changed'
+  | 'meta_connection_changed';
+
 export interface LiveEvent {
-  type: string;
+  type: LiveEventType;
   venueId: string | null;
   data: Record<string, unknown>;
 }
