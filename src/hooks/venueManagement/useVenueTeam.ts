@@ -1,7 +1,8 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useVenueEvent } from '@/hooks/liveUpdates/useLiveEvent';
+import { useRefetchCallbacks } from '@/hooks/shared/useRefetchCallbacks';
 import {
   createVenueInviteMutation,
   getVenueTeamOptions,
@@ -25,21 +26,8 @@ export function useVenueTeam(venueId: string) {
   return query;
 }
 
-/** A refusal usually means that the team has changed, so it refetches the team too. */
 function useTeamCallbacks(venueId: string, successMessage?: string) {
-  const queryClient = useQueryClient();
-  const refreshTeam = () =>
-    queryClient.invalidateQueries({ queryKey: getVenueTeamQueryKey({ path: { venueId } }) });
-  return {
-    onSuccess: async () => {
-      await refreshTeam();
-      if (successMessage) showSuccessToast(successMessage);
-    },
-    onError: (error: unknown) => {
-      showApiError(error);
-      void refreshTeam();
-    },
-  };
+  return useRefetchCallbacks([getVenueTeamQueryKey({ path: { venueId } })], { successMessage });
 }
 
 export function useCreateInvite(venueId: string) {
