@@ -22,7 +22,7 @@ async function expireSessionInForm({ path, openButton, field }: FormCase) {
   await renderApp(server, { user: owner, services, path: `/my-venues/${venue.id}/${path}` });
   if (openButton) await pressButton(openButton);
   fireEvent.changeText(await screen.findByLabelText(field), 'Unsaved');
-  await act(async () => useSessionStore.getState().expireSession());
+  act(() => void useSessionStore.getState().expireSession());
   await screen.findByText(/You’ve been signed out/);
 
   async function signInAs(user: typeof owner) {

@@ -15,7 +15,7 @@ interface MenuFormSheetProps {
 
 /** A sheet that asks for confirmation before it closes with unsaved changes. */
 export function MenuFormSheet({ hasChanges, onClose, ...sheetProps }: MenuFormSheetProps) {
-  // A sheet covers every screen, so it hides during sign-in. Its form keeps the values.
+  // The sheet would cover the sign-in prompt. Its form keeps the values while it is hidden.
   const isSignedIn = useIsSignedIn();
   const [isConfirming, setIsConfirming] = useState(false);
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { Linking } from 'react-native';
 
 import { useIsInForeground } from '@/hooks/shared/useIsInForeground';
+import { openAppSettings } from '@/lib/openUrl';
 import { useServices } from '@/services/ServicesContext';
 import type { CameraService, PermissionState } from '@/services/types';
 
@@ -22,8 +22,8 @@ export function useCameraPermission() {
   }, [camera, isInForeground]);
 
   async function requestPermission(): Promise<void> {
-    if (permission === 'blocked') await Linking.openSettings();
-    else setPermission(await camera.requestPermission());
+    if (permission === 'blocked') await openAppSettings();
+    else setPermission(await camera.requestPermission().catch(() => 'denied' as const));
   }
 
   return { permission, requestPermission };

@@ -82,6 +82,21 @@ describe('scanner', () => {
     expect(await screen.findByLabelText('Stamp code')).toBeOnTheScreen();
   });
 
+  test('with the camera blocked, a typed code adds a stamp', async () => {
+    const { server, diner, venue } = await startLoyaltyServer();
+    const services = createTestServices();
+    services.camera.getPermission.mockResolvedValue('blocked');
+    await renderApp(server, { user: diner, path: '/stamp', services });
+
+    fireEvent.changeText(
+      await screen.findByLabelText('Stamp code'),
+      server.loyalty.issueCode(venue.id).nonce,
+    );
+    await pressButton('Add stamp');
+
+    expect(await screen.findByText('Stamp added')).toBeOnTheScreen();
+  });
+
   test('opening a stamp link stamps the card', async () => {
     const { server, diner, issueStampLink } = await startLoyaltyServer();
     const app = await renderApp(server, { user: diner, path: '/stamp-cards' });
