@@ -25,10 +25,10 @@ function runExpo(args, cwd, environment) {
   });
 }
 
-/** Exports both production bundles with source maps. Returns the output directory. */
-function exportBundles() {
+/** Exports both production bundles with the `expo export` options in `args`. Returns the output directory. */
+function exportBundles(args = []) {
   const outputDirectory = createTemporaryDirectory();
-  runExpo(['export', '--source-maps', '--output-dir', outputDirectory], REPOSITORY_ROOT);
+  runExpo(['export', ...args, '--output-dir', outputDirectory], REPOSITORY_ROOT);
   return outputDirectory;
 }
 

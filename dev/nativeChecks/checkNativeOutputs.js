@@ -18,23 +18,29 @@ const readText = (directory, filePath) => fs.readFileSync(path.join(directory, f
 const listMatches = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]).sort();
 
 describe('production bundles', () => {
-  let directory;
+  let plainDirectory;
+  let mappedDirectory;
   before(() => {
-    directory = exportBundles();
+    // Without source maps Hermes embeds its debug information, which gives the larger bundle.
+    plainDirectory = exportBundles();
+    mappedDirectory = exportBundles(['--source-maps']);
   });
-  const getBundlePath = (platform) =>
+  const getBundlePath = (directory, platform) =>
     JSON.parse(readText(directory, 'metadata.json')).fileMetadata[platform].bundle;
 
   for (const platform of ['ios', 'android']) {
     test(`the ${platform} Hermes bundle is under ${MAX_BUNDLE_BYTES} bytes`, (context) => {
-      const { size } = fs.statSync(path.join(directory, getBundlePath(platform)));
+      const { size } = fs.statSync(
+        path.join(plainDirectory, getBundlePath(plainDirectory, platform)),
+      );
 
       context.diagnostic(`${size} bytes`);
       assert.ok(size < MAX_BUNDLE_BYTES, `size is ${size} bytes`);
     });
 
     test(`the ${platform} bundle holds no development or browser code`, () => {
-      const { sources } = JSON.parse(readText(directory, `${getBundlePath(platform)}.map`));
+      const mapPath = `${getBundlePath(mappedDirectory, platform)}.map`;
+      const { sources } = JSON.parse(readText(mappedDirectory, mapPath));
 
       assert.ok(sources.includes('/src/App.tsx'));
       assert.deepEqual(

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { ARTICLE_TOPICS } from './articleTopics';
 import { i18n } from './i18n';
@@ -12,8 +12,8 @@ export const articleFormSchema = z.object({
   title: z
     .string()
     .trim()
-    .min(1, { error: () => i18n.t('articles:editor.titleRequired') }),
-  topic: z.enum(ARTICLE_TOPICS, { error: () => i18n.t('articles:editor.topicRequired') }),
+    .min(1, { message: i18n.t('articles:editor.titleRequired') }),
+  topic: z.enum(ARTICLE_TOPICS, { message: i18n.t('articles:editor.topicRequired') }),
   summary: z.string(),
   body: z.string(),
 });

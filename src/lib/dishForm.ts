@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { DishDetail, DishRequest } from './api/generated';
 import { i18n } from './i18n';
@@ -11,7 +11,7 @@ export const ALLERGEN_MODES = ['notProvided', 'none', 'contains'] as const;
 const priceSchema = z.string().transform((text, context) => {
   const result = parsePrice(text);
   if ('pence' in result) return result.pence;
-  context.addIssue(i18n.t(`menus:priceErrors.${result.error}`));
+  context.addIssue({ code: 'custom', message: i18n.t(`menus:priceErrors.${result.error}`) });
   return z.NEVER;
 });
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { PhotoUrls, ProfileUpdateRequest, UserProfile } from './api/generated';
 import { i18n } from './i18n';
@@ -12,10 +12,10 @@ export const profileFormSchema = z.object({
     .string()
     .trim()
     .refine((name) => [...name].length >= MIN_DISPLAY_NAME_LENGTH, {
-      error: () => i18n.t('account:form.nameTooShort', { minLength: MIN_DISPLAY_NAME_LENGTH }),
+      message: i18n.t('account:form.nameTooShort', { minLength: MIN_DISPLAY_NAME_LENGTH }),
     })
     .refine((name) => [...name].length <= MAX_DISPLAY_NAME_LENGTH, {
-      error: () => i18n.t('account:form.nameTooLong', { maxLength: MAX_DISPLAY_NAME_LENGTH }),
+      message: i18n.t('account:form.nameTooLong', { maxLength: MAX_DISPLAY_NAME_LENGTH }),
     }),
   homePostcode: z.string(),
   photos: z.array(z.custom<PhotoUrls>()),

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createMenu, updateMenu, type MenuDetail } from '@/lib/api/generated';
 import { showFormErrors } from '@/lib/api/showErrors';

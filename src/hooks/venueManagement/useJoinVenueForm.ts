@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { MemberVenue } from '@/lib/api/generated';
 import { joinVenueMutation } from '@/lib/api/generated/@tanstack/react-query.gen';

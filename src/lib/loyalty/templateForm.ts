@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { i18n } from '@/lib/i18n';
 
@@ -11,9 +11,9 @@ export const templateSchema = z.object({
   rewardText: z
     .string()
     .trim()
-    .min(1, { error: () => i18n.t('loyalty:settings.rewardMissing') })
+    .min(1, { message: i18n.t('loyalty:settings.rewardMissing') })
     .refine((text) => [...text].length <= MAX_REWARD_TEXT_LENGTH, {
-      error: () => i18n.t('loyalty:settings.rewardTooLong', { maxLength: MAX_REWARD_TEXT_LENGTH }),
+      message: i18n.t('loyalty:settings.rewardTooLong', { maxLength: MAX_REWARD_TEXT_LENGTH }),
     }),
   active: z.boolean(),
 });
