@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignInPrompt } from '@/components/auth/SignInPrompt';
-import { QueryView } from '@/components/shared/QueryView';
+import { QueryScreen } from '@/components/shared/QueryScreen';
 import { ScrollScreen } from '@/components/shared/ScrollScreen';
-import { SkeletonList } from '@/components/shared/SkeletonList';
 import { useProfileQuery } from '@/hooks/auth/useCurrentUser';
 import type { UserProfile } from '@/lib/api/generated';
 import { useIsSignedIn } from '@/stores/session';
@@ -21,21 +20,21 @@ export function ProfileLoader({ header, children }: ProfileLoaderProps) {
   const isSignedIn = useIsSignedIn();
   const query = useProfileQuery();
 
-  if (query.data) return children(query.data);
+  if (isSignedIn || query.data) {
+    return (
+      <QueryScreen header={header} query={query}>
+        {children}
+      </QueryScreen>
+    );
+  }
 
   return (
     <ScrollScreen header={header}>
-      {isSignedIn ? (
-        <QueryView query={query} skeleton={<SkeletonList variant="form" />}>
-          {children}
-        </QueryView>
-      ) : (
-        <SignInPrompt
-          icon="person-outline"
-          title={t('signedOut.title')}
-          message={t('signedOut.message')}
-        />
-      )}
+      <SignInPrompt
+        icon="person-outline"
+        title={t('signedOut.title')}
+        message={t('signedOut.message')}
+      />
     </ScrollScreen>
   );
 }
