@@ -17,7 +17,7 @@ export function AreaForm({ onAreaChosen }: { onAreaChosen?: () => void }) {
   const { t } = useTranslation(['discovery', 'common']);
   const [text, setText] = useState('');
   const chooseArea = useDiscoverStore((state) => state.chooseArea);
-  const deviceAreaMutation = useChooseDeviceArea(onAreaChosen);
+  const { outcome, isLocating, chooseDeviceArea } = useChooseDeviceArea(onAreaChosen);
 
   const chooseLocation = (location: Location) => {
     chooseArea(createNamedArea(location));
@@ -37,10 +37,10 @@ export function AreaForm({ onAreaChosen }: { onAreaChosen?: () => void }) {
         variant="tinted"
         icon="navigate"
         label={t('area.useDevice')}
-        isLoading={deviceAreaMutation.isPending}
-        onPress={deviceAreaMutation.mutate}
+        isLoading={isLocating}
+        onPress={chooseDeviceArea}
       />
-      {deviceAreaMutation.data === 'permissionRefused' && (
+      {outcome === 'permissionRefused' && (
         <Notice message={t('area.permissionRefused')}>
           <Button
             variant="accent"
@@ -52,9 +52,7 @@ export function AreaForm({ onAreaChosen }: { onAreaChosen?: () => void }) {
           />
         </Notice>
       )}
-      {(deviceAreaMutation.data === 'positionUnavailable' || deviceAreaMutation.isError) && (
-        <Notice message={t('area.positionUnavailable')} />
-      )}
+      {outcome === 'positionUnavailable' && <Notice message={t('area.positionUnavailable')} />}
     </View>
   );
 }

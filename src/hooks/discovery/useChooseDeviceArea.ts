@@ -1,45 +1,49 @@
-import {
-  focusManager,
-  useMutation,
-  useQueryClient,
-  type UseMutationResult,
-} from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { focusManager, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/services/ServicesContext';
 import { useDiscoverStore } from '@/stores/discover';
 
 import { createDevicePositionOptions } from './useDevicePosition';
 
-type DeviceAreaOutcome = 'chosen' | 'permissionRefused' | 'positionUnavailable';
+type DeviceAreaOutcome = 'located' | 'permissionRefused' | 'positionUnavailable';
 
 /** Switches the search to the device's position. A failure leaves the current area in place. */
-export function useChooseDeviceArea(
-  onChosen?: () => void,
-): UseMutationResult<DeviceAreaOutcome, Error, void> {
+export function useChooseDeviceArea(onChosen?: () => void) {
   const { location } = useServices();
   const queryClient = useQueryClient();
   const chooseArea = useDiscoverStore((state) => state.chooseArea);
 
-  const mutation = useMutation<DeviceAreaOutcome>({
-    mutationFn: async () => {
+  const { data, isError, isPending, mutate } = useMutation({
+    mutationFn: async (): Promise<DeviceAreaOutcome> => {
       if ((await location.requestPermission()) !== 'granted') return 'permissionRefused';
       const position = await queryClient.fetchQuery(createDevicePositionOptions(location));
-      if (!position) return 'positionUnavailable';
-      chooseArea(null);
-      onChosen?.();
-      return 'chosen';
+      return position ? 'located' : 'positionUnavailable';
     },
   });
+  const outcome = isError ? 'positionUnavailable' : data;
 
-  const { data: outcome, mutate } = mutation;
+  function chooseDeviceArea(): void {
+    // This callback is skipped after unmounting, so a late position never replaces a typed area.
+    mutate(undefined, {
+      onSuccess: (result) => {
+        if (result !== 'located') return;
+        chooseArea(null);
+        onChosen?.();
+      },
+    });
+  }
+
   // The user may grant the permission in the system settings and return.
+  const retryIfGranted = useEffectEvent(async () => {
+    if ((await location.getPermission()) === 'granted') chooseDeviceArea();
+  });
   useEffect(() => {
     if (outcome !== 'permissionRefused') return;
-    return focusManager.subscribe(async (isInForeground) => {
-      if (isInForeground && (await location.getPermission()) === 'granted') mutate();
+    return focusManager.subscribe((isInForeground) => {
+      if (isInForeground) void retryIfGranted();
     });
-  }, [outcome, location, mutate]);
+  }, [outcome]);
 
-  return mutation;
+  return { outcome, isLocating: isPending, chooseDeviceArea };
 }

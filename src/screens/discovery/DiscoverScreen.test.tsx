@@ -62,6 +62,24 @@ describe('search area', () => {
     expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
   });
 
+  test('a late position does not replace an area that was typed meanwhile', async () => {
+    const services = createTestServices();
+    let resolvePosition = () => {};
+    services.location.getLastKnownPosition.mockReturnValue(
+      new Promise((resolve) => (resolvePosition = () => resolve(SW1A_1AA))),
+    );
+    useDiscoverStore.getState().chooseArea(LEEDS);
+    await renderApp(await startTestServer(), { services });
+    await pressButton('Search area: Leeds');
+    await pressButton('Use my location');
+    await userEvent.paste(screen.getByLabelText('Postcode or town'), 'm11ae');
+    await pressButton('M1 1AE, Postcode');
+
+    await act(async () => resolvePosition());
+
+    expect(useDiscoverStore.getState().chosenArea).toMatchObject({ label: 'M1 1AE' });
+  });
+
   test('a permission granted in Settings applies on return to the app', async () => {
     const services = createServicesWithoutLocation();
     useDiscoverStore.getState().chooseArea(LEEDS);
