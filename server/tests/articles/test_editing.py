@@ -38,6 +38,15 @@ async def test_invalid_field_is_refused_by_name(reviewer_client, field, value):
     assert list(response.json()["fieldErrors"]) == [field]
 
 
+async def test_retried_creation_adds_no_second_article(reviewer_client):
+    body = build_article_body() | {"requestId": "7b1e6f0a-3c52-4d0e-9a41-5f2d8c6b9e13"}
+
+    await reviewer_client.post("/v1/articles", json=body)
+    await reviewer_client.post("/v1/articles", json=body)
+
+    assert len((await reviewer_client.get("/v1/articles")).json()["items"]) == 1
+
+
 async def test_reading_time_rounds_up_to_whole_minutes(reviewer_client):
     response = await reviewer_client.post("/v1/articles", json=build_article_body(body="word " * 201))
 

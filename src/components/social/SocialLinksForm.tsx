@@ -29,7 +29,6 @@ export function SocialLinksForm({ venueId, settings, header, children }: SocialL
       label={t('links.save')}
       onPress={() => void saveLinks()}
       isLoading={isSaving}
-
       className="flex-1"
     />
   );
@@ -45,6 +44,7 @@ export function SocialLinksForm({ venueId, settings, header, children }: SocialL
           name={platform}
           label={t(`links.platforms.${platform}`)}
           placeholder={t(`links.placeholders.${platform}`)}
+          editable={!isSaving}
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}

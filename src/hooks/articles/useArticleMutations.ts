@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import {
@@ -25,10 +26,11 @@ export interface ArticleSave {
 export function useSaveArticle(article: ArticleDetail | undefined) {
   const queryClient = useQueryClient();
   const [openedArticle] = useState(article);
+  const [requestId] = useState(randomUUID);
 
   return useMutation({
     async mutationFn({ content, shouldOverwrite }: ArticleSave) {
-      if (!openedArticle) return (await createArticle({ body: content })).data;
+      if (!openedArticle) return (await createArticle({ body: { ...content, requestId } })).data;
       const path = { articleId: openedArticle.id };
       const { version } = shouldOverwrite ? (await getArticle({ path })).data : openedArticle;
       return (await updateArticle({ path, body: { ...content, version } })).data;

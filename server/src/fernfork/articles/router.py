@@ -6,8 +6,8 @@ from fastapi import APIRouter, Depends, Path, Query
 from fernfork.articles.errors import ArticleChangedError, ArticleNotFoundError
 from fernfork.articles.models import Article
 from fernfork.articles.schemas import (
+    ArticleCreation,
     ArticleDetail,
-    ArticleInput,
     ArticleSearch,
     ArticleStatus,
     ArticleSummary,
@@ -18,6 +18,7 @@ from fernfork.articles.service import has_article_changes, lock_article, save_ar
 from fernfork.auth.dependencies import CurrentReviewer, CurrentUser, require_reviewer
 from fernfork.core.dependencies import DatabaseSession, Now
 from fernfork.core.errors import ForbiddenError
+from fernfork.core.request_ids import derive_row_id
 from fernfork.core.schemas import Page
 from fernfork.users.models import User
 from fernfork.venues.membership import is_manager
@@ -54,9 +55,10 @@ async def get_article(reader: HubReader, article_id: ArticleId, session: Databas
 
 @router.post("", status_code=201)
 async def create_article(
-    reviewer: CurrentReviewer, content: ArticleInput, session: DatabaseSession, now: Now
+    reviewer: CurrentReviewer, content: ArticleCreation, session: DatabaseSession, now: Now
 ) -> ArticleDetail:
-    article = Article(author_id=reviewer.id)
+    article_id = derive_row_id(reviewer.id, content.request_id)
+    article = await session.get(Article, article_id) or Article(id=article_id, author_id=reviewer.id)
     await save_article(session, article, content, now)
     return ArticleDetail.model_validate(article)
 

@@ -6,6 +6,7 @@ from pydantic import Field, field_validator
 
 from fernfork.articles.models import ArticleTopic
 from fernfork.core.cursors import MAX_CURSOR_LENGTH
+from fernfork.core.request_ids import CreationRequestId
 from fernfork.core.schemas import MAX_PAGE_SIZE, QueryText, RequestSchema, Schema
 from fernfork.venues.fields import normalize_required_line
 
@@ -34,6 +35,10 @@ class ArticleInput(RequestSchema):
     @classmethod
     def normalize_title(cls, title: str) -> str:
         return normalize_required_line(title, "Enter a title.")
+
+
+class ArticleCreation(ArticleInput):
+    request_id: CreationRequestId = None
 
 
 class ArticleUpdate(ArticleInput):
