@@ -42,7 +42,10 @@ export function CompactRow({
         <Photo
           photo={photo}
           size="thumbnail"
-          className={clsx('h-[88px] w-[88px] rounded-control', isDimmed && 'opacity-40')}
+          className={clsx(
+            'h-16 w-16 rounded-control min-[360px]:h-[88px] min-[360px]:w-[88px]',
+            isDimmed && 'opacity-40',
+          )}
         />
         <View className="flex-1 items-start gap-1">
           <Text
