@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type {
   ArticleDetail,
-  ArticleInput,
+  ArticleCreation,
   CreateArticleData,
   CreateArticleResponse,
   GetArticleData,
@@ -22,7 +22,7 @@ const DEFAULT_CONTENT = {
   summary: '',
   body: 'Some text.',
   status: 'published',
-} satisfies ArticleInput;
+} satisfies ArticleCreation;
 
 /** The list filters by status only. Search and access rules are tested on the real server. */
 export function registerArticlesHandlers({ router, state }: HandlerContext) {
@@ -39,7 +39,7 @@ export function registerArticlesHandlers({ router, state }: HandlerContext) {
   }
 
   function saveArticle(
-    values: Partial<ArticleInput> = {},
+    values: Partial<ArticleCreation> = {},
     id: string = randomUUID(),
   ): ArticleDetail {
     const { status, ...content } = { ...DEFAULT_CONTENT, ...values };

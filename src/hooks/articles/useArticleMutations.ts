@@ -7,7 +7,7 @@ import {
   getArticle,
   updateArticle,
   type ArticleDetail,
-  type ArticleInput,
+  type ArticleCreation,
 } from '@/lib/api/generated';
 import {
   deleteArticleMutation,
@@ -17,7 +17,7 @@ import {
 import { showApiError } from '@/lib/api/showErrors';
 
 export interface ArticleSave {
-  content: ArticleInput;
+  content: ArticleCreation;
   /** Replaces whatever another reviewer saved since the editor opened. */
   shouldOverwrite?: boolean;
 }
