@@ -1,5 +1,6 @@
 from collections.abc import Collection
 
+from rich.console import Console
 from rich.progress import track
 from sqlalchemy import delete, func, insert, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -25,7 +26,8 @@ async def import_postcodes(
     await session.execute(delete(Outcode))
 
     postcode_count = 0
-    for path in track(list_directory_files(outcodes), description="Importing postcodes", disable=not show_progress):
+    paths = list_directory_files(outcodes)
+    for path in track(paths, "Importing postcodes", console=Console(stderr=True), disable=not show_progress):
         records = read_postcode_records(path, outcodes=outcodes, include_northern_ireland=include_northern_ireland)
         await copy_records(session, Postcode, ["label", "lat", "lng"], records)
         postcode_count += len(records)
