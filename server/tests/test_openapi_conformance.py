@@ -2,7 +2,6 @@
 
 import asyncio
 import sys
-from pathlib import Path
 
 import pytest
 
@@ -16,7 +15,9 @@ from tests.factories.verification import create_application
 from tests.fakes import START_TIME
 
 SCHEMATHESIS_COMMAND = [
-    str(Path(sys.executable).with_name("schemathesis")),
+    sys.executable,
+    "-m",
+    "schemathesis.cli",
     "run",
     "--checks=not_a_server_error,status_code_conformance,content_type_conformance,response_schema_conformance",
     "--phases=fuzzing",
